@@ -1,0 +1,4 @@
+export * from './coaching.contract';
+export * from './coaching.types';
+export * from './feedback.validation';
+export * from './shareId';

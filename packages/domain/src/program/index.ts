@@ -1,0 +1,2 @@
+export * from './program.validation';
+export * from './programDates';

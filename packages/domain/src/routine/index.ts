@@ -1,0 +1,2 @@
+export * from './routine.validation';
+export * from './routineSets';

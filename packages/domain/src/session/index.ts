@@ -1,0 +1,3 @@
+export * from './countingSets';
+export * from './session.validation';
+export * from './snapshot.validation';

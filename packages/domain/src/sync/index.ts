@@ -1,0 +1,3 @@
+export * from './merge';
+export * from './sync.contract';
+export * from './tables';
