@@ -1,1 +1,2 @@
 export * from './body.validation';
+export * from './bodyWeightOn';

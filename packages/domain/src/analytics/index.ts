@@ -1,0 +1,6 @@
+export * from './groupBy';
+export * from './heatmap';
+export * from './load';
+export * from './plot';
+export * from './records';
+export * from './series';
