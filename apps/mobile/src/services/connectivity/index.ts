@@ -1,0 +1,2 @@
+export * from './connectivity.types';
+export * from './netInfoConnectivity';

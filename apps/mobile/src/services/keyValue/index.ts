@@ -1,0 +1,3 @@
+export * from './browserKeyValue';
+export * from './keyValue.types';
+export * from './phoneKeyValue';
