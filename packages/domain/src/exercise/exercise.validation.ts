@@ -68,6 +68,8 @@ export const customExerciseSchema = z.object({
   tracking: z.enum(TRACKINGS, { error: 'Choose how sets are measured' }).default('weight'),
   /** One step per line. */
   instructions: textUpTo('Instructions', LIMITS.instructions).default(''),
+  /** The slug of the template whose form pictures it shows after its own images. */
+  figure: orNull(requiredText('Figure')),
   mediaUrls: z
     .array(imagePathField)
     .max(LIMITS.images, { error: `An exercise can have at most ${LIMITS.images} images` })

@@ -1,0 +1,6 @@
+export * from './alternatives';
+export * from './catalog';
+export * from './filters';
+export type { LibraryFilter, Template } from './library.types';
+export { nameKey, templateByName } from './names';
+export * from './search';
