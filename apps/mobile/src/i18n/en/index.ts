@@ -1,0 +1,13 @@
+export { auth } from './auth';
+export { calendar } from './calendar';
+export { coach } from './coach';
+export { common } from './common';
+export { data } from './data';
+export { home } from './home';
+export { library } from './library';
+export { player } from './player';
+export { programs } from './programs';
+export { progress } from './progress';
+export { routines } from './routines';
+export { settings } from './settings';
+export { sync } from './sync';
