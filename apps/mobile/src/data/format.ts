@@ -1,0 +1,32 @@
+import type { LocalStore, Writer } from './localStore';
+
+/** Keys under this prefix hold work that the server lacks, and outlive signing out. */
+export const UNSENT = 'unsent/';
+/** Keys under this prefix hold copies of what the server has. */
+export const CONFIRMED = 'athletes/';
+
+/** Everything kept about one athlete lies under their keys, and is purged with them. */
+export function athleteKey(athleteId: string, ...path: string[]): string {
+  return `${CONFIRMED}${athleteId}/${path.join('/')}`;
+}
+
+export type Migration = (writer: Writer) => Promise<void>;
+
+/** The first entry takes a store from version 1 to 2, and so on. Append; never edit. */
+const MIGRATIONS: Migration[] = [];
+
+const VERSION = 'version';
+
+/** Brings the store to the current format, in one commit. */
+export function migrate(store: LocalStore, migrations = MIGRATIONS): Promise<void> {
+  const current = migrations.length + 1;
+  return store.write(async (writer) => {
+    const found = await writer.get<number | null>(VERSION, null);
+    if (found === current) return;
+    if (found !== null && found > current) {
+      throw new Error('A newer Rackside saved the data on this device. Update the app to open it.');
+    }
+    for (const migration of migrations.slice((found ?? current) - 1)) await migration(writer);
+    writer.put(VERSION, current);
+  });
+}
