@@ -15,6 +15,10 @@ export function estimatedOneRepMax(load: number, reps: number): number {
   return load * (1 + reps / 30);
 }
 
+export function movesBodyWeight(tracking: Tracking): boolean {
+  return tracking === 'bodyweight' || tracking === 'assisted';
+}
+
 /** The weight that a set really moved, in kg. An unknown body weight counts as nothing. */
 export function effectiveLoad(load: number, tracking: Tracking, bodyWeight: number | null): number {
   if (tracking === 'bodyweight') return (bodyWeight ?? 0) + load;

@@ -7,6 +7,7 @@ import {
   effectiveLoad,
   estimatedOneRepMax,
   isWarmUp,
+  movesBodyWeight,
   sessionVolume,
   type LoadContext,
 } from './load';
@@ -66,6 +67,7 @@ export function strengthSeries(
 ): Series {
   const readings = performances.flatMap(({ date, lifts }) => {
     const bodyWeight = bodyWeightOn(date);
+    if (measure === 'oneRepMax' && movesBodyWeight(tracking) && bodyWeight === null) return [];
     return lifts
       .filter((lift) => !isWarmUp(lift))
       .map((lift) => measureOf(measure, lift, effectiveLoad(lift.load, tracking, bodyWeight)))

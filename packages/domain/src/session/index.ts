@@ -1,3 +1,4 @@
 export * from './countingSets';
+export * from './outcomes';
 export * from './session.validation';
 export * from './snapshot.validation';
