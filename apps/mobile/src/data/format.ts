@@ -1,4 +1,5 @@
 import type { LocalStore, Writer } from './localStore';
+import { StoreError } from './storeError';
 
 /** Keys under this prefix hold work that the server lacks, and outlive signing out. */
 export const UNSENT = 'unsent/';
@@ -24,7 +25,9 @@ export function migrate(store: LocalStore, migrations = MIGRATIONS): Promise<voi
     const found = await writer.get<number | null>(VERSION, null);
     if (found === current) return;
     if (found !== null && found > current) {
-      throw new Error('A newer Rackside saved the data on this device. Update the app to open it.');
+      throw new StoreError(
+        'A newer Rackside saved the data on this device. Update the app to open it.',
+      );
     }
     for (const migration of migrations.slice((found ?? current) - 1)) await migration(writer);
     writer.put(VERSION, current);

@@ -2,9 +2,9 @@ import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-qu
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import Toast from 'react-native-toast-message';
 
-import { InvalidChange } from '@/data/repositories/changes';
+import { toast } from '@/components/ui/prompts';
+import { StoreError } from '@/data/storeError';
 import type { Topic } from '@/data/topics';
 import { newId } from '@/services/ids';
 import { systemClock } from '@/sync/clock';
@@ -14,8 +14,7 @@ import { DeviceContext } from './useAccount';
 import { useServices } from './useServices';
 
 function showFailure(error: unknown): void {
-  const message = error instanceof InvalidChange ? error.message : t('storage.failed');
-  Toast.show({ type: 'error', text1: message });
+  toast.error(error instanceof StoreError ? error.message : t('storage.failed'));
 }
 
 function createQueryClient(): QueryClient {

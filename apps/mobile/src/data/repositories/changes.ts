@@ -11,6 +11,7 @@ import { chunkOf } from '../confirmed/chunks';
 import type { Shelf } from '../confirmed/rows';
 import type { Writer } from '../localStore';
 import { editOutbox, type OutboxItem } from '../outbox/outbox';
+import { StoreError } from '../storeError';
 import { identityOf, isLive, rulesOf, type AnyRow, type RowTable } from '../tableRules';
 import { historyTopics, topicOf } from '../topics';
 import { findRow, rowsInChunks } from './rows';
@@ -31,15 +32,12 @@ export type Change =
   | { [T in EditableTable]: { table: T; update: Rows[T]; with: Patch<T> } }[EditableTable]
   | { [T in RemovableTable]: { table: T; remove: Rows[T] } }[RemovableTable];
 
-/** A change that breaks a rule. Its message is fit to show. */
-export class InvalidChange extends Error {}
-
 /** `now` is the server's time, as near as the device knows it. */
 export type Commit = { writer: Writer; userId: string; now: number; newId: () => string };
 
 function validated<T extends WritableTable>(table: T, draft: object): Rows[T] {
   const { data, error } = PAYLOAD_SCHEMAS[table].safeParse(draft);
-  if (error) throw new InvalidChange(error.issues[0]?.message);
+  if (error) throw new StoreError(error.issues[0]?.message);
   return data as Rows[T];
 }
 
@@ -71,7 +69,7 @@ async function appendSet(commit: Commit, draft: object): Promise<AnyRow> {
   const { writer, userId: athleteId } = commit;
   const payload = validated('setLogs', draft);
   const session = await findRow(writer, sessionsOf(athleteId), payload.sessionId);
-  if (!session) throw new InvalidChange('A set needs one of your own sessions');
+  if (!session) throw new StoreError('A set needs one of your own sessions');
 
   const logged = (await loggedRows(writer, session)).find(({ id }) => id === payload.id);
   if (logged) return logged;

@@ -10,4 +10,5 @@ export { programs } from './programs';
 export { progress } from './progress';
 export { routines } from './routines';
 export { settings } from './settings';
+export { storage } from './storage';
 export { sync } from './sync';
