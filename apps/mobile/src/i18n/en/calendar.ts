@@ -1,1 +1,4 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+};
