@@ -1,3 +1,10 @@
+export { mayAccess, viewOf, type Actor } from './access';
+export { claimedOwner, editKey } from './applyEdit';
+export * from './applyPush';
+export * from './assignment';
+export { copyRoutineTo } from './copies';
+export * from './edits';
+export * from './ledger';
 export * from './merge';
 export * from './sync.contract';
 export * from './tables';

@@ -45,5 +45,12 @@ export type PullResponse = {
   serverTime: string;
 };
 
+/** A browser cannot see ping frames, so the server also sends a heartbeat event this often. */
+export const HEARTBEAT_MS = 25_000;
+/** The close code of a socket whose token is missing, expired or revoked. */
+export const SOCKET_UNAUTHORIZED = 4401;
+
 export type RealtimeEvent =
-  { type: 'ready' } | { type: 'changed'; athleteId: string; notice?: Notice };
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'changed'; athleteId: string; notice?: Notice };

@@ -1,0 +1,14 @@
+import type { Knex } from 'knex';
+
+import { accounts } from './accounts';
+import { coaching } from './coaching';
+import { planning } from './planning';
+import { training } from './training';
+
+/** In the order they run, by the name each is recorded under. Listed here so a bundle holds them. */
+export const MIGRATIONS: Record<string, (db: Knex) => Promise<void>> = {
+  accounts,
+  planning,
+  training,
+  coaching,
+};

@@ -1,0 +1,53 @@
+import type { User } from '@rackside/domain/account';
+import { SERVER_WRITE } from '@rackside/domain/sync';
+
+import type { Queryable } from '../../db/database';
+import { saveRows } from '../sync/rows.repository';
+import type { Caller } from './auth.types';
+
+export async function insertUser(tx: Queryable, user: User, passwordHash: string): Promise<void> {
+  await tx.query('insert into sync_counters (owner_id) values ($1)', [user.id]);
+  await saveRows(tx, [{ table: 'users', ownerId: user.id, writeId: SERVER_WRITE, row: user }]);
+  await tx.query('insert into passwords (user_id, hash) values ($1, $2)', [user.id, passwordHash]);
+}
+
+type Login = { userId: string; passwordHash: string };
+
+export async function findLogin(db: Queryable, email: string): Promise<Login | undefined> {
+  const [login] = await db.query<Login>(
+    `select user_id as "userId", hash as "passwordHash"
+     from users join passwords on user_id = id where email = $1`,
+    [email],
+  );
+  return login;
+}
+
+type Token = Pick<Caller, 'id' | 'tokenHash' | 'expiresAt'>;
+
+export async function insertToken(db: Queryable, token: Token, now: Date): Promise<void> {
+  await db.query(
+    `with expired as (delete from auth_tokens where user_id = $2 and expires_at <= $4)
+     insert into auth_tokens (hash, user_id, expires_at) values ($1, $2, $3)`,
+    [token.tokenHash, token.id, token.expiresAt, now],
+  );
+}
+
+export async function findCaller(db: Queryable, tokenHash: string): Promise<Caller | undefined> {
+  const [caller] = await db.query<Caller>(
+    `select u.id, u.role, t.hash as "tokenHash", t.expires_at as "expiresAt", c.seq
+     from auth_tokens t
+     join users u on u.id = t.user_id
+     join sync_counters c on c.owner_id = t.user_id
+     where t.hash = $1`,
+    [tokenHash],
+  );
+  return caller;
+}
+
+export async function extendToken(db: Queryable, { tokenHash, expiresAt }: Token): Promise<void> {
+  await db.query('update auth_tokens set expires_at = $2 where hash = $1', [tokenHash, expiresAt]);
+}
+
+export async function deleteToken(db: Queryable, tokenHash: string): Promise<void> {
+  await db.query('delete from auth_tokens where hash = $1', [tokenHash]);
+}

@@ -1,0 +1,89 @@
+import { groupBy } from '@rackside/domain/analytics';
+import type { Rows, StoredRow, TableName } from '@rackside/domain/sync';
+
+import { LostRace, type Queryable } from '../../db/database';
+import { saveSql, selectSql, sqlName } from './rows.sql';
+import { perTable, SYNCED_TABLES, TABLE_NAMES } from './syncedTables';
+
+const SAVE = perTable(saveSql);
+const SELECT = perTable(selectSql);
+
+/** The rows that meet a condition on the table, called `t`. Tombstones are among them. */
+export function findRowsWhere<T extends TableName>(
+  db: Queryable,
+  table: T,
+  condition: string,
+  values: readonly unknown[],
+): Promise<StoredRow<T>[]> {
+  return db.query(`${SELECT[table]} where ${condition}`, values);
+}
+
+export async function findRows<T extends TableName>(
+  db: Queryable,
+  table: T,
+  ids: readonly string[],
+): Promise<StoredRow<T>[]> {
+  if (ids.length === 0) return [];
+  const byOtherId = SYNCED_TABLES[table].key ? 'or other_ids && $1' : '';
+  return findRowsWhere(db, table, `id = any($1) ${byOtherId}`, [[...new Set(ids)]]);
+}
+
+export async function findRow<T extends TableName>(
+  db: Queryable,
+  table: T,
+  id: string,
+): Promise<Rows[T] | undefined> {
+  return (await findRows(db, table, [id]))[0]?.row;
+}
+
+async function saveTable(db: Queryable, table: TableName, rows: StoredRow[]): Promise<void> {
+  const byOwner = groupBy(rows, (stored) => stored.ownerId);
+  const records = [...byOwner].flatMap(([owner, owned]) =>
+    owned.map(({ row, writeId, otherIds }, index) => {
+      return { ...row, owner, behind: owned.length - 1 - index, writeId, otherIds };
+    }),
+  );
+  const [result] = await db.query<{ saved: number }>(SAVE[table], [
+    JSON.stringify(records),
+    [...byOwner.keys()],
+    [...byOwner.values()].map((owned) => owned.length),
+  ]);
+  if (result?.saved !== rows.length) throw new LostRace(`Rows of ${table} changed meanwhile`);
+}
+
+/**
+ * The one way that rows are written so that devices pull them: one statement for each table. Each
+ * row has to be new, or later than the stored one.
+ */
+export async function saveRows(db: Queryable, rows: readonly StoredRow[]): Promise<void> {
+  const byTable = groupBy(rows, (stored) => stored.table);
+  for (const table of TABLE_NAMES) {
+    const ofTable = byTable.get(table);
+    if (ofTable) await saveTable(db, table, ofTable);
+  }
+}
+
+/** Has every device pull these rows again, after they were changed by a statement of their own. */
+export async function republishRows(
+  tx: Queryable,
+  table: TableName,
+  rows: readonly { id: string }[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { owner: ownerColumn, alsoPulledBy = [] } = SYNCED_TABLES[table];
+  for (const { owner, seq } of [{ owner: ownerColumn, seq: 'seq' }, alsoPulledBy].flat()) {
+    await tx.query(
+      `with changed as (
+         select id, ${owner} as owner, row_number() over (partition by ${owner}) - 1 as behind
+         from ${sqlName(table)} where id = any($1)
+       ),
+       counter as (
+         update sync_counters set seq = seq + (select count(*) from changed where owner = owner_id)
+         where owner_id in (select owner from changed) returning owner_id, seq
+       )
+       update ${sqlName(table)} t set ${seq} = counter.seq - changed.behind
+       from changed join counter on counter.owner_id = changed.owner where t.id = changed.id`,
+      [rows.map(({ id }) => id)],
+    );
+  }
+}

@@ -1,0 +1,4 @@
+export * from './payloads';
+export * from './scratchDatabase';
+export * from './servers';
+export * from './users';
