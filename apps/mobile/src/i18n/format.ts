@@ -85,23 +85,24 @@ export const formatInput: Format['input'] = (value) =>
     ? numbers({ maximumFractionDigits: 3, useGrouping: false }).format(value)
     : '';
 
+export const formatDay: Format['day'] = (value, style = 'short') => {
+  const options = DAY_STYLES[style];
+  const needsYear = 'day' in options && !value.startsWith(String(new Date().getFullYear()));
+  return dates({ ...options, ...(needsYear && { year: 'numeric' }), timeZone: 'UTC' }).format(
+    new Date(value),
+  );
+};
+
 function createFormat(unit: Unit): Format {
   const weight: Format['weight'] = (kg, maxDecimals) =>
     i18n.t('common.weight', { value: number(fromKg(kg, unit), maxDecimals), unit });
-  const day: Format['day'] = (value, style = 'short') => {
-    const options = DAY_STYLES[style];
-    const needsYear = 'day' in options && !value.startsWith(String(new Date().getFullYear()));
-    return dates({ ...options, ...(needsYear && { year: 'numeric' }), timeZone: 'UTC' }).format(
-      new Date(value),
-    );
-  };
 
   return {
     unit,
     number,
     input: formatInput,
     weight,
-    day,
+    day: formatDay,
     clock,
     duration,
     percent: (fraction) => numbers({ style: 'percent' }).format(fraction),
@@ -114,7 +115,7 @@ function createFormat(unit: Unit): Format {
     },
     nearDay: (value, style) => {
       const key = NEAR_DAYS[daysBetween(localDay(new Date()), value) + 1];
-      return key ? i18n.t(key) : day(value, style);
+      return key ? i18n.t(key) : formatDay(value, style);
     },
     month: (month, length = 'long') =>
       dates({ month: length, year: 'numeric', timeZone: 'UTC' }).format(new Date(`${month}-01`)),

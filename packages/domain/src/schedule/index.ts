@@ -1,1 +1,3 @@
+export * from './calendarEntries';
+export * from './runningPrograms';
 export * from './schedule.validation';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
-const THOUSANDS_OR_DECIMAL = /^[1-9],000$/;
+const THOUSANDS_OR_DECIMAL = /^[12],\d{3}$/;
 
 /** Reads a number as people type it, with a point or a comma. `NaN` when it is not one. */
 export function parseDecimal(text: string): number {

@@ -1,0 +1,45 @@
+import { calendarEntries, runningPrograms } from '.';
+
+const workout = (id, date, fields = {}) => ({
+  id,
+  date,
+  status: 'planned',
+  assignmentId: 'block',
+  ...fields,
+});
+
+describe('calendarEntries', () => {
+  it('calls a workout done when it has a finished session, whatever its row says', () => {
+    const session = {
+      id: 's',
+      scheduledId: 'w',
+      date: '2027-03-01',
+      endedAt: '2027-03-01T10:00:00.000Z',
+    };
+    expect(calendarEntries([workout('w', '2027-03-05')], [session])).toMatchObject([
+      { id: 'w', date: '2027-03-05', status: 'done', session },
+    ]);
+  });
+
+  it('shows a session that was never scheduled on its own day', () => {
+    const session = { id: 's', scheduledId: null, date: '2027-03-01', endedAt: null };
+    expect(calendarEntries([], [session])).toEqual([
+      { id: 's', date: '2027-03-01', status: 'in_progress', workout: null, session },
+    ]);
+  });
+});
+
+describe('runningPrograms', () => {
+  it('holds only the planned workouts of an assignment from today on, in date order', () => {
+    const workouts = [
+      workout('last', '2027-03-12'),
+      workout('missed', '2027-03-07'),
+      workout('today', '2027-03-08'),
+      workout('skipped', '2027-03-09', { status: 'skipped' }),
+      workout('single', '2027-03-10', { assignmentId: null }),
+    ];
+    expect(runningPrograms(workouts, '2027-03-08')).toMatchObject([
+      { assignmentId: 'block', remaining: [{ id: 'today' }, { id: 'last' }], endsOn: '2027-03-12' },
+    ]);
+  });
+});
