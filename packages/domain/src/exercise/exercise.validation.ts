@@ -83,3 +83,14 @@ export type CustomExercise = z.output<typeof customExerciseSchema>;
 export type Exercise = Omit<CustomExercise, 'ownerId' | 'sourceId' | 'updatedAt'> & {
   ownerId: string | null;
 };
+
+/** What the Exercise Editor asks for. */
+export const exerciseFormSchema = customExerciseSchema
+  .omit({ id: true, ownerId: true, sourceId: true, updatedAt: true, deletedAt: true })
+  .required()
+  .overwrite((form) => ({
+    ...form,
+    secondaryMuscles: form.secondaryMuscles.filter((muscle) => muscle !== form.primaryMuscle),
+  }));
+export type ExerciseFormInput = z.input<typeof exerciseFormSchema>;
+export type ExerciseForm = z.output<typeof exerciseFormSchema>;

@@ -1,1 +1,3 @@
 export * from './exercise.validation';
+export * from './images';
+export * from './steps';

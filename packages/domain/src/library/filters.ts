@@ -5,12 +5,10 @@ export const NO_FILTER: LibraryFilter = {
   muscle: null,
   includeSecondary: false,
   equipment: null,
-  customOnly: false,
 };
 
 export function passesFilter(exercise: Exercise, filter: LibraryFilter): boolean {
-  const { muscle, includeSecondary, equipment, customOnly } = filter;
-  if (customOnly && exercise.ownerId === null) return false;
+  const { muscle, includeSecondary, equipment } = filter;
   if (equipment && exercise.equipment !== equipment) return false;
   return (
     muscle === null ||

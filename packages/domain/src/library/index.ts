@@ -4,3 +4,4 @@ export * from './filters';
 export type { LibraryFilter, Template } from './library.types';
 export { nameKey, templateByName } from './names';
 export * from './search';
+export * from './sections';

@@ -21,5 +21,4 @@ export type LibraryFilter = {
   /** Whether `muscle` also matches an exercise's secondary muscles. */
   includeSecondary: boolean;
   equipment: Equipment | null;
-  customOnly: boolean;
 };
