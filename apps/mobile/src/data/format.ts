@@ -19,17 +19,18 @@ const MIGRATIONS: Migration[] = [];
 const VERSION = 'version';
 
 /** Brings the store to the current format, in one commit. */
-export function migrate(store: LocalStore, migrations = MIGRATIONS): Promise<void> {
+export async function migrate(store: LocalStore, migrations = MIGRATIONS): Promise<void> {
   const current = migrations.length + 1;
-  return store.write(async (writer) => {
-    const found = await writer.get<number | null>(VERSION, null);
-    if (found === current) return;
-    if (found !== null && found > current) {
+  // Looking first keeps launch free of writes, so the app opens on a full disk.
+  if ((await store.read((reader) => reader.get(VERSION, 0))) === current) return;
+  await store.write(async (writer) => {
+    const found = await writer.get(VERSION, current);
+    if (found > current) {
       throw new StoreError(
         'A newer Rackside saved the data on this device. Update the app to open it.',
       );
     }
-    for (const migration of migrations.slice((found ?? current) - 1)) await migration(writer);
+    for (const migration of migrations.slice(found - 1)) await migration(writer);
     writer.put(VERSION, current);
   });
 }

@@ -1,11 +1,11 @@
 import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
-import { t } from 'i18next';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { toast } from '@/components/ui/prompts';
 import { StoreError } from '@/data/storeError';
 import type { Topic } from '@/data/topics';
+import { i18n } from '@/i18n';
 import { newId } from '@/services/ids';
 import { systemClock } from '@/sync/clock';
 import { createDevice, type Device } from '@/sync/device';
@@ -14,7 +14,7 @@ import { DeviceContext } from './useAccount';
 import { useServices } from './useServices';
 
 function showFailure(error: unknown): void {
-  toast.error(error instanceof StoreError ? error.message : t('storage.failed'));
+  toast.error(error instanceof StoreError ? error.message : i18n.t('storage.failed'));
 }
 
 function createQueryClient(): QueryClient {

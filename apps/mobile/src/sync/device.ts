@@ -60,6 +60,11 @@ const SIGNED_IN = 'signedIn';
 const readUser = ({ read, userId }: LocalStore): Promise<User | null> =>
   read((reader) => findRow(reader, { table: 'users', athleteId: userId }, userId));
 
+async function clearAllButUnsent(writer: Writer): Promise<void> {
+  await writer.removeUnder(CONFIRMED);
+  await editOutbox(writer, (items) => items.filter((item) => item.state !== 'sent'));
+}
+
 export function createDevice(options: DeviceOptions): Device {
   const { tokenStore, keyValue, clock, onFailure } = options;
   const state = createStore<DeviceState>(() => ({ status: 'loading', account: null, user: null }));
@@ -153,12 +158,12 @@ export function createDevice(options: DeviceOptions): Device {
 
     async signOut() {
       const { account } = state.getState();
-      await leave(account, async (writer) => {
-        await writer.removeUnder(CONFIRMED);
-        await editOutbox(writer, (items) => items.filter((item) => item.state !== 'sent'));
-      });
-      // Signing out works offline. The token is gone from the device, and expires by itself.
-      void Promise.allSettled([account?.api.request({ method: 'POST', path: '/auth/signout' })]);
+      try {
+        await leave(account, clearAllButUnsent);
+      } finally {
+        // Signing out works offline. The token is gone from the device, and expires by itself.
+        void Promise.allSettled([account?.api.request({ method: 'POST', path: '/auth/signout' })]);
+      }
     },
 
     erase: () => leave(state.getState().account, (writer) => writer.removeUnder('')),

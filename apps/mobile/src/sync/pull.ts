@@ -1,6 +1,7 @@
 import type { Changes } from '@rackside/domain/sync';
 
 import { advanceCursor, confirmChanges, pullProgress, purgeAthlete } from '@/data/confirmed/pulls';
+import { confirmedRow } from '@/data/confirmed/rows';
 import type { LocalStore, Writer } from '@/data/localStore';
 import { editOutbox, readOutbox, topicsUnder, type OutboxItem } from '@/data/outbox/outbox';
 import { noteServerTime } from '@/data/serverTime';
@@ -14,7 +15,10 @@ type Pulling = { store: LocalStore; api: ApiClient; clock: Clock };
 async function purgeFormerClients(writer: Writer, userId: string, { coachLinks = [] }: Changes) {
   for (const link of coachLinks) {
     const isOver = link.status === 'ended' || link.deletedAt !== null;
-    if (isOver && link.coachId === userId) await purgeAthlete(writer, link.athleteId);
+    if (!isOver || link.coachId !== userId) continue;
+    // A link no longer names an athlete who has deleted their account, but our copy still does.
+    const known = await confirmedRow(writer, { table: 'coachLinks', athleteId: userId }, link.id);
+    await purgeAthlete(writer, (known ?? link).athleteId);
   }
 }
 
@@ -44,8 +48,8 @@ async function pullPage({ store, api, clock }: Pulling, athleteId: string): Prom
     // Another tab got further meanwhile, and this page could put older rows over its newer ones.
     if ((await pullProgress(writer, athleteId)).cursor !== since) return true;
     await noteServerTime(writer, reading);
-    await confirmChanges(writer, athleteId, page.changes);
     if (isOwn) await purgeFormerClients(writer, athleteId, page.changes);
+    await confirmChanges(writer, athleteId, page.changes);
     if (!page.hasMore) await clearSent(writer, sent);
     await advanceCursor(writer, athleteId, page);
     return page.hasMore;

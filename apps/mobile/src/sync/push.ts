@@ -50,14 +50,18 @@ async function send(api: ApiClient, batch: OutboxItem[]): Promise<PushResult[]> 
 
 type Pushing = { store: LocalStore; api: ApiClient; isOnline(): boolean };
 
-/** Sends the oldest pending items and stores the answer. Returns the items that it took up. */
-export async function pushBatch({ store, api, isOnline }: Pushing): Promise<OutboxItem[]> {
+/**
+ * Sends the oldest pending items and stores the answer. Returns the athletes who are now due a
+ * pull, or `null` if there was nothing to send.
+ */
+export async function pushBatch({ store, api, isOnline }: Pushing): Promise<string[] | null> {
   const batch = nextBatch(await store.read(readOutbox));
-  if (batch.length === 0) return batch;
+  if (batch.length === 0) return null;
   try {
     const results = await send(api, batch);
     await store.write((writer) => recordResults(writer, store.userId, results));
-    return batch;
+    const sent = (await store.read(readOutbox)).filter((item) => item.state === 'sent');
+    return sent.map((item) => item.athleteId);
   } catch (error) {
     if (error instanceof ApiError && isOnline()) {
       await store.write((writer) => recordAttempt(writer, batch, error.message));

@@ -17,11 +17,13 @@ const POLL_MS = 5_000;
 /** A wake-up is lost if its server dies just after the commit, so a live socket is checked too. */
 const LIVE_POLL_MS = 60_000;
 
+type PullOutcome = 'pulled' | 'forbidden' | 'failed';
+
 export type SyncState = {
   /** `null` until the device has said. */
   online: boolean | null;
   /** How the latest pull of each athlete ended. */
-  pulls: Record<string, 'pulled' | 'forbidden' | 'failed'>;
+  pulls: Record<string, PullOutcome | undefined>;
 };
 
 export type SyncEngine = {
@@ -54,7 +56,8 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
   const backOff = createAlarm(clock);
   const poll = createAlarm(clock);
   const listeners = new Set<(event: RealtimeEvent) => void>();
-  const followed: string[] = [];
+  /** Holds a client once for each screen that shows them. */
+  const followed = [store.userId];
   const due = new Set<string>();
   let pushFailures = 0;
   let isStopped = false;
@@ -66,31 +69,33 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
     if (!isStopped && !(error instanceof ApiError)) onFailure(error);
   }
 
+  function notePull(athleteId: string, outcome: PullOutcome | undefined): void {
+    state.setState(({ pulls }) => ({ pulls: { ...pulls, [athleteId]: outcome } }));
+  }
+
   const pullDue = oneAtATime(async () => {
-    let hasFailed = false;
     for (const athleteId of [...due]) {
       if (!isOnline()) return;
       due.delete(athleteId);
-      const { pulls } = state.getState();
-      const outcome = await pullAthlete({ store, api, clock }, athleteId).catch((error) => {
-        if (pulls[athleteId] !== 'failed') report(error);
-        hasFailed = true;
+      try {
+        notePull(athleteId, await pullAthlete({ store, api, clock }, athleteId));
+      } catch (error) {
+        if (state.getState().pulls[athleteId] !== 'failed') report(error);
+        notePull(athleteId, 'failed');
         due.add(athleteId);
-        return 'failed' as const;
-      });
-      if (outcome !== pulls[athleteId])
-        state.setState({ pulls: { ...pulls, [athleteId]: outcome } });
+      }
     }
-    if (isOnline()) poll.set(realtime.isLive() && !hasFailed ? LIVE_POLL_MS : POLL_MS, refresh);
+    const isCovered = realtime.isLive() && due.size === 0;
+    if (isOnline()) poll.set(isCovered ? LIVE_POLL_MS : POLL_MS, refresh);
   });
 
   function pull(athleteIds: string[]): Promise<void> {
-    for (const id of athleteIds) if (id === store.userId || followed.includes(id)) due.add(id);
+    athleteIds.forEach((id) => due.add(id));
     return due.size > 0 ? pullDue() : Promise.resolve();
   }
 
   function refresh(): Promise<void> {
-    return pull([store.userId, ...followed]);
+    return pull(followed);
   }
 
   const flush = oneAtATime(async () => {
@@ -98,10 +103,10 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
     backOff.clear();
     try {
       for (;;) {
-        const batch = await pushBatch({ store, api, isOnline });
+        const toPull = await pushBatch({ store, api, isOnline });
         pushFailures = 0;
-        if (batch.length === 0) return;
-        void pull(batch.map(({ athleteId }) => athleteId));
+        if (!toPull) return;
+        void pull(toPull);
       }
     } catch (error) {
       if (pushFailures === 0) report(error);
@@ -137,7 +142,7 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
     onLost: refresh,
     onEvent(event) {
       if (event.type === 'ready') catchUp();
-      if (event.type === 'changed') void pull([event.athleteId]);
+      if (event.type === 'changed') void pull(followed.filter((id) => id === event.athleteId));
       listeners.forEach((listener) => listener(event));
     },
   });
@@ -151,7 +156,7 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
   const subscriptions = [
     store.subscribe((topics) => {
       if (topics.has(OUTBOX_TOPIC)) void push();
-      if (topics.has(topicOf(store.userId, 'coachLinks'))) void pull(followed);
+      if (topics.has(topicOf(store.userId, 'coachLinks'))) void refresh();
     }),
     connectivity.subscribe((online) => {
       if (online === state.getState().online) return;
@@ -173,8 +178,12 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
     discard: (itemId) => store.write((writer) => discardRejection(writer, itemId)).catch(report),
     follow(athleteId) {
       followed.push(athleteId);
-      void pull([athleteId]);
-      return () => void followed.splice(followed.indexOf(athleteId), 1);
+      // The coach's own pull goes first, so that a client is never held without their link.
+      void refresh();
+      return () => {
+        followed.splice(followed.lastIndexOf(athleteId), 1);
+        if (!followed.includes(athleteId)) notePull(athleteId, undefined);
+      };
     },
     onEvent(listener) {
       listeners.add(listener);

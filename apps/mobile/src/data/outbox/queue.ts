@@ -1,6 +1,5 @@
-import type { RowRef } from '@rackside/domain/sync';
+import { factsOf, type RowRef } from '@rackside/domain/sync';
 
-import { rulesOf } from '../tableRules';
 import type { OutboxItem } from './outbox';
 
 /** An item that the server turned down, with those that cannot be sent without it. */
@@ -23,8 +22,8 @@ export function queueOf(items: readonly OutboxItem[]): Queue {
   for (const item of items) {
     const row = nameOf({ table: item.table, id: item.payload.id });
     const needs =
-      item.op === 'delete' ? [row] : rulesOf(item.table).parentsOf?.(item.payload).map(nameOf);
-    let cause = needs?.map((name) => missing.get(name)).find(Boolean);
+      item.op === 'delete' ? [row] : factsOf(item.table, item.payload).parents.map(nameOf);
+    let cause = needs.map((name) => missing.get(name)).find(Boolean);
 
     if (item.state === 'sent') cause = undefined;
     else if (cause) cause.dependents.push(item);

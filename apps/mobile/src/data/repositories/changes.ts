@@ -1,5 +1,6 @@
 import type { Session } from '@rackside/domain/session';
 import {
+  factsOf,
   nextStamp,
   PAYLOAD_SCHEMAS,
   type PayloadInput,
@@ -12,7 +13,7 @@ import type { Shelf } from '../confirmed/rows';
 import type { Writer } from '../localStore';
 import { editOutbox, type OutboxItem } from '../outbox/outbox';
 import { StoreError } from '../storeError';
-import { identityOf, isLive, rulesOf, type AnyRow, type RowTable } from '../tableRules';
+import { identityOf, isLive, type AnyRow, type RowTable } from '../tableRules';
 import { historyTopics, topicOf } from '../topics';
 import { findRow, rowsInChunks } from './rows';
 import { loggedRows, sessionsOf } from './sessions';
@@ -42,7 +43,7 @@ function validated<T extends WritableTable>(table: T, draft: object): Rows[T] {
 }
 
 function shelfOf<T extends RowTable>({ userId }: Commit, table: T, row: AnyRow): Shelf<T> {
-  return { table, athleteId: rulesOf(table).ownerOf(row) ?? userId };
+  return { table, athleteId: factsOf(table, row).ownerId ?? userId };
 }
 
 /**
@@ -101,7 +102,7 @@ async function removeRow(commit: Commit, table: RowTable, row: AnyRow): Promise<
 async function placeOf(commit: Commit, shelf: Shelf<EditableTable>, row: Rows[EditableTable]) {
   const { table } = shelf;
   const sameId = await findRow(commit.writer, shelf, row.id);
-  if (!rulesOf(table).keyOf) return { id: row.id, replaced: sameId };
+  if (!factsOf(table, row).key) return { id: row.id, replaced: sameId };
 
   const hasSameKey = (other: AnyRow) => identityOf(table, other) === identityOf(table, row);
   const isMoved = sameId !== null && !hasSameKey(sameId);

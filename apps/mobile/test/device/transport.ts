@@ -1,0 +1,28 @@
+import {
+  hasStatus,
+  type ApiCall,
+  type ApiClient,
+  type Credentials,
+  type SocketHandlers,
+} from '@/services/api';
+
+/** A way to a server, as seen from one device. */
+export type Transport = {
+  send(call: ApiCall, token?: string): Promise<unknown>;
+  listen(handlers: SocketHandlers, token?: string): () => void;
+};
+
+export function clientOver(transport: Transport, credentials?: Credentials): ApiClient {
+  return {
+    async request<Answer>(call: ApiCall) {
+      try {
+        return (await transport.send(call, credentials?.token)) as Answer;
+      } catch (error) {
+        if (hasStatus(error, 401)) credentials?.onUnauthorized();
+        throw error;
+      }
+    },
+    listen: (handlers) => transport.listen(handlers, credentials?.token),
+    signedIn: (next) => clientOver(transport, next),
+  };
+}
