@@ -1,2 +1,3 @@
+export * from './copyRoutine';
 export * from './routine.validation';
 export * from './routineSets';

@@ -1,0 +1,3 @@
+export * from './parseSets';
+export * from './printSets';
+export type { NotationProblem } from './reader';
