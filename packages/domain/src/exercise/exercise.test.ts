@@ -2,14 +2,22 @@ import { exerciseFormSchema } from './exercise.validation';
 import { imagePath } from './images';
 import { stepsOf } from './steps';
 
-const sledPush = { name: 'Sled push', primaryMuscle: 'quads', equipment: 'other' };
+const blank = {
+  name: ' ',
+  secondaryMuscles: [],
+  tracking: 'weight',
+  instructions: '',
+  figure: null,
+  mediaUrls: [],
+};
+const sledPush = { ...blank, name: 'Sled push', primaryMuscle: 'quads', equipment: 'other' };
 const image = (n: number): string => imagePath(`00000000-0000-4000-8000-00000000000${n}`);
 const faultsOf = (form: object): string[] =>
   exerciseFormSchema.safeParse(form).error?.issues.map(({ message }) => message) ?? [];
 
 describe('exerciseFormSchema', () => {
   it('asks for a name, a primary muscle and equipment', () => {
-    expect(faultsOf({ name: ' ' })).toEqual([
+    expect(faultsOf(blank)).toEqual([
       'Name is required',
       'Choose a muscle from the list',
       'Choose equipment from the list',

@@ -2,6 +2,7 @@ import type { Knex } from 'knex';
 
 import { accounts } from './accounts';
 import { coaching } from './coaching';
+import { images } from './images';
 import { planning } from './planning';
 import { training } from './training';
 
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, (db: Knex) => Promise<void>> = {
   planning,
   training,
   coaching,
+  images,
 };
