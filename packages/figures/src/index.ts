@@ -1,0 +1,2 @@
+export type { Phase } from './movement.types';
+export { type FormFrame, formFrames, formThumbnail } from './pictures';

@@ -1,0 +1,50 @@
+import { templateBySlug } from '@rackside/domain/library';
+
+import { PALETTE } from './drawing/palette';
+import { type Bounds, boundsOf, line, type Shape, squareAround } from './drawing/shapes';
+import { toSvg } from './drawing/svg';
+import type { Phase } from './movement.types';
+import { movementOf } from './movements';
+import { atPhase, PHASES, sceneOf, shapesOf } from './scene';
+
+export interface FormFrame {
+  phase: Phase;
+  cue: string;
+  svg: string;
+}
+
+const FRAME_MARGIN = 0.03;
+const THUMBNAIL_MARGIN = 0.07;
+
+function floorAcross({ left, right }: Bounds): Shape {
+  const inset = (right - left) * FRAME_MARGIN;
+  const ends = [left + inset, right - inset].map((x) => [x, -0.7] as const);
+  return line(ends, 1.4, PALETTE.pad);
+}
+
+/** A template's three pictures, which share one square view. Empty for an unknown slug. */
+export function formFrames(slug: string): FormFrame[] {
+  const movement = movementOf(slug);
+  if (!movement) return [];
+  const frames = PHASES.map((phase) => ({
+    phase,
+    shapes: shapesOf(sceneOf(movement, phase, templateBySlug(slug))),
+  }));
+  const view = squareAround(boundsOf(frames.flatMap(({ shapes }) => shapes)), FRAME_MARGIN);
+  return frames.map(({ phase, shapes }) => ({
+    phase,
+    cue: atPhase(movement.cues, phase),
+    svg: toSvg([...shapes, floorAcross(view)], view, `${slug}-${phase}`),
+  }));
+}
+
+/** A template's most telling frame, cropped to the athlete. `null` for an unknown slug. */
+export function formThumbnail(slug: string): string | null {
+  const movement = movementOf(slug);
+  if (!movement) return null;
+  const { athlete, props } = sceneOf(movement, movement.thumbnail ?? 'end', templateBySlug(slug));
+  const subject = shapesOf({ athlete, props: props.filter(({ role }) => role === 'load') });
+  const shapes = shapesOf({ athlete, props: props.filter(({ role }) => role !== 'guide') });
+  const view = squareAround(boundsOf(subject), THUMBNAIL_MARGIN);
+  return toSvg([...shapes, floorAcross(view)], view, slug);
+}
