@@ -56,8 +56,3 @@ export function templateById(id: string): Template | undefined {
 export function otherNamesOf(exercise: Pick<Exercise, 'id'>): string[] {
   return templateById(exercise.id)?.otherNames ?? [];
 }
-
-/** The slug of an exercise's form pictures, unless they are ones that only a newer app has. */
-export function figureOf({ figure }: Pick<Exercise, 'figure'>): string | null {
-  return figure !== null && BY_SLUG.has(figure) ? figure : null;
-}

@@ -39,9 +39,13 @@ export const library = {
   detail: {
     title: 'Exercise',
     custom: 'Custom exercise',
-    otherNames: 'Also called',
+    logs: {
+      weight: 'Weight and reps',
+      bodyweight: 'Reps and added weight',
+      assisted: 'Reps and assistance',
+      timed: 'Timed sets',
+    },
     steps: 'How to do it',
-    noSteps: 'No instructions yet.',
     muscles: 'Muscles worked',
     primary: 'Primary',
     secondary: 'Secondary',
