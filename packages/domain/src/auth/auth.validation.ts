@@ -23,9 +23,18 @@ const emailField = z
   .max(MAX_EMAIL_LENGTH, { ...EMAIL_ERROR, abort: true })
   .check(z.email(EMAIL_ERROR));
 
+const UTF8_WIDENS_AT = [0, 0x80, 0x800, 0x10000];
+
+function utf8Length(text: string): number {
+  return [...text].reduce((bytes, character) => {
+    const codePoint = character.codePointAt(0) ?? 0;
+    return bytes + UTF8_WIDENS_AT.filter((start) => codePoint >= start).length;
+  }, 0);
+}
+
 const passwordText = z
   .string(PASSWORD_ERROR)
-  .refine((password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES, {
+  .refine((password) => utf8Length(password) <= MAX_PASSWORD_BYTES, {
     error: `That password is too long. Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji.`,
   });
 
