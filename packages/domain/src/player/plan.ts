@@ -1,5 +1,6 @@
+import type { UserSettings } from '../account';
 import type { Exercise } from '../exercise';
-import { loadableKg, type Rack } from '../loading';
+import { loadableKg, rackOf, type Rack } from '../loading';
 import { attemptsAt, progress } from '../progression';
 import { setsOf, type Routine, type RoutineItem } from '../routine';
 import type { PlannedExercise, SessionLog, Snapshot } from '../session';
@@ -9,6 +10,16 @@ export type Movement = Pick<Exercise, 'equipment' | 'tracking'>;
 
 /** What it takes to turn a target into a load. */
 export type Gym = { rack: Rack; movementOf: (exerciseId: string) => Movement };
+
+/** Stands in for a custom exercise that has not reached this device yet. */
+export const UNKNOWN_MOVEMENT: Movement = { equipment: 'other', tracking: 'weight' };
+
+export function gymOf(
+  athlete: Pick<UserSettings, 'units' | 'gear'>,
+  exerciseOf: (exerciseId: string) => Movement | undefined,
+): Gym {
+  return { rack: rackOf(athlete), movementOf: (id) => exerciseOf(id) ?? UNKNOWN_MOVEMENT };
+}
 
 type Start = Gym & {
   trainingMaxOf: (exerciseId: string) => number | undefined;

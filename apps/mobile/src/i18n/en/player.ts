@@ -1,1 +1,44 @@
-export const player = {};
+export const player = {
+  start: {
+    busy: '{{name}} is still in progress',
+    busyMessage_zero: 'No set of it is logged yet, so nothing is lost if you switch.',
+    busyMessage_one: 'Finish it to start this workout. Its logged set is kept.',
+    busyMessage_other: 'Finish it to start this workout. Its {{count}} logged sets are kept.',
+    busyConfirm_zero: 'Switch workout',
+    busyConfirm_one: 'Finish and start',
+    busyConfirm_other: 'Finish and start',
+    routineMissing: 'This workout has not reached your device yet. Connect, then try again.',
+  },
+  set: {
+    load: {
+      weight: 'Load ({{unit}})',
+      bodyweight: 'Added load ({{unit}})',
+      assisted: 'Assistance ({{unit}})',
+      timed: 'Added load ({{unit}})',
+    },
+    reps: 'Reps',
+    seconds: 'Time (seconds)',
+    effort_one: '{{effort}} rep',
+    effort_other: '{{effort}} reps',
+    effortTitle: 'Effort (RPE)',
+    effortHint: '8 = about 2 reps left',
+    noRpe: 'No RPE',
+    typeRpe: 'Or type an RPE',
+    rpeRange: '1 to 10, in steps of 0.5',
+    kind: 'Kind of set',
+    correct: 'Correct set',
+    undo: 'Undo this set',
+  },
+  rest: {
+    over: 'Rest is over',
+    channel: 'Rest timer',
+  },
+  checkIn: {
+    recovery: 'Recovery',
+    recoveryScale: '1 drained, 10 fresh',
+    soreness: 'Soreness',
+    sorenessScale: '0 none, 5 severe',
+    sorenessOf: '{{muscle}} soreness',
+    allMuscles: 'Show all muscles',
+  },
+} as const;

@@ -1,0 +1,2 @@
+export * from './RecoveryField';
+export * from './SorenessField';

@@ -1,0 +1,5 @@
+export * from './CorrectSetSheet';
+export * from './describePlannedSet';
+export * from './LiftFields';
+export * from './SetSheet';
+export * from './useLiftForm';

@@ -1,0 +1,2 @@
+export * from './restAlerts.types';
+export * from './watchRest';
