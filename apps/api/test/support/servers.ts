@@ -3,11 +3,17 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 import { buildApp, type AppOptions } from '../../src/app';
-import type { App } from '../../src/context';
+import type { App, Clock } from '../../src/context';
 import { openDatabase, type Database } from '../../src/db/database';
 import { createScratchDatabase } from './scratchDatabase';
 
-export type TestServer = { url: string; app: App; database: Database; stop: () => Promise<void> };
+export type TestServer = {
+  url: string;
+  app: App;
+  database: Database;
+  clock: Clock;
+  stop: () => Promise<void>;
+};
 type ServerOptions = Partial<AppOptions> & { port?: number };
 
 const POOL_SIZE = 4;
@@ -20,7 +26,8 @@ export async function startServer({
 }: ServerOptions = {}): Promise<TestServer> {
   const scratch = options.database ? undefined : await createScratchDatabase();
   const database = options.database ?? openDatabase(scratch!.url, POOL_SIZE);
-  const app = await buildApp({ mailer: null, clock: () => new Date(), ...options, database });
+  const clock = options.clock ?? (() => new Date());
+  const app = await buildApp({ mailer: null, ...options, database, clock });
   const url = await app.listen({ host: '127.0.0.1', port });
 
   async function stop(): Promise<void> {
@@ -29,7 +36,7 @@ export async function startServer({
     await closed;
     if (scratch) await database.close().then(scratch.drop);
   }
-  return { url, app, database, stop };
+  return { url, app, database, clock, stop };
 }
 
 export type ServerProcess = {

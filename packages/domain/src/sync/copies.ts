@@ -1,5 +1,6 @@
+import type { CustomExercise } from '../exercise';
 import type { Routine, RoutineItem } from '../routine';
-import type { Ledger } from './ledger';
+import { isIn, SERVER_WRITE, type Ledger, type StoredRow } from './ledger';
 import { nextStamp } from './merge';
 
 type Transfer = { from: string; to: string };
@@ -60,19 +61,40 @@ export function copyRoutineTo(
   });
 }
 
-/** Carries an edit of a program's routine to the clients' copies that still follow it. */
-export function updateCopies(ledger: Ledger, source: Routine, clientIds: readonly string[]): void {
-  if (source.deletedAt !== null) return;
-  for (const clientId of clientIds) {
-    for (const { row: copy } of ledger.ownedBy(clientId, 'routines')) {
-      if (copy.sourceId !== source.id || copy.tailored || copy.deletedAt !== null) continue;
-      ledger.putAsServer(clientId, 'routines', {
-        ...copy,
-        name: source.name,
-        items: withOwnExercises(ledger, source.items, { from: source.ownerId, to: clientId }),
-        // The time of the edit, not of its arrival, so that later tailoring still on its way wins.
-        updatedAt: nextStamp(Date.parse(source.updatedAt), copy.updatedAt),
-      });
-    }
+/** The time of the edit, not of its arrival, so that later tailoring still on its way wins. */
+function stampOfCopy(source: { updatedAt: string }, copy: { updatedAt: string }): string {
+  return nextStamp(Date.parse(source.updatedAt), copy.updatedAt);
+}
+
+function updateRoutineCopies(ledger: Ledger, source: Routine, ownerId: string): void {
+  for (const { row: copy } of ledger.ownedBy(ownerId, 'routines')) {
+    if (copy.sourceId !== source.id || copy.tailored || copy.deletedAt !== null) continue;
+    ledger.putAsServer(ownerId, 'routines', {
+      ...copy,
+      name: source.name,
+      items: withOwnExercises(ledger, source.items, { from: source.ownerId, to: ownerId }),
+      updatedAt: stampOfCopy(source, copy),
+    });
+  }
+}
+
+function updateExerciseCopies(ledger: Ledger, source: CustomExercise, ownerId: string): void {
+  for (const { row: copy, writeId } of ledger.ownedBy(ownerId, 'exercises')) {
+    if (copy.sourceId !== source.id || writeId !== SERVER_WRITE) continue;
+    const identity = { id: copy.id, ownerId, sourceId: source.id };
+    ledger.putAsServer(ownerId, 'exercises', {
+      ...source,
+      ...identity,
+      updatedAt: stampOfCopy(source, copy),
+    });
+  }
+}
+
+/** Carries an edit to these users' copies of the row, except those that were edited themselves. */
+export function updateCopies(ledger: Ledger, edited: StoredRow, ownerIds: readonly string[]): void {
+  if ('deletedAt' in edited.row && edited.row.deletedAt !== null) return;
+  for (const ownerId of ownerIds) {
+    if (isIn('routines', edited)) updateRoutineCopies(ledger, edited.row, ownerId);
+    if (isIn('exercises', edited)) updateExerciseCopies(ledger, edited.row, ownerId);
   }
 }

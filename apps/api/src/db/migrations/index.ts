@@ -4,6 +4,7 @@ import { accounts } from './accounts';
 import { coaching } from './coaching';
 import { images } from './images';
 import { planning } from './planning';
+import { routineShares } from './routineShares';
 import { training } from './training';
 
 /** In the order they run, by the name each is recorded under. Listed here so a bundle holds them. */
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, (db: Knex) => Promise<void>> = {
   training,
   coaching,
   images,
+  routineShares,
 };

@@ -62,7 +62,8 @@ export async function planning(db: Knex): Promise<void> {
     );
     create index on routines (owner_id, seq);
     create index on routines (program_id) where program_id is not null;
-    create index on routines (assigned_by, source_id) where assigned_by is not null;
+    create index on routines (assigned_by) where assigned_by is not null;
+    create index on routines (source_id) where source_id is not null;
 
     create table routine_items (
       routine_id uuid not null references routines on delete cascade,

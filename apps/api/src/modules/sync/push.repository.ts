@@ -12,9 +12,12 @@ import {
 } from '@rackside/domain/sync';
 
 import type { Queryable } from '../../db/database';
+import { findExerciseCopies } from './copies.repository';
 import { findRows, findRowsWhere } from './rows.repository';
 import { recordOf, sqlName } from './rows.sql';
 import { SYNCED_TABLES } from './syncedTables';
+
+const MAY_CONCERN_COPIES: TableName[] = ['exercises', 'routines', 'trainingMaxes'];
 
 const idsIn = (table: TableName, refs: readonly RowRef[]): string[] =>
   refs.filter((ref) => ref.table === table).map(({ id }) => id);
@@ -42,32 +45,24 @@ async function findByKeys(tx: Queryable, actor: Actor, upserts: Edit[]): Promise
   return found.flat();
 }
 
-/** The copies of other people's exercises that these users were given. */
-export function findExerciseCopies(
-  tx: Queryable,
-  ownerIds: readonly string[],
-): Promise<StoredRow[]> {
-  return findRowsWhere(tx, 'exercises', 'owner_id = any($1) and source_id is not null', [ownerIds]);
-}
-
-/** The clients' copies that a coach's edits may update or point at, and the maxes on those. */
+/** The copies that a coach's edits may update or point at, and the training maxes on those. */
 async function findCopies(tx: Queryable, actor: Actor, edits: Edit[]): Promise<StoredRow[]> {
-  const sent = edits.filter(({ table }) => table === 'routines' || table === 'trainingMaxes');
-  if (actor.clientIds.length === 0 || sent.length === 0) return [];
+  const sent = edits.filter(({ table }) => MAY_CONCERN_COPIES.includes(table));
+  if (actor.role !== 'coach' || sent.length === 0) return [];
 
-  const routines = await findRowsWhere(
-    tx,
-    'routines',
-    'assigned_by = $1 and source_id = any($2) and owner_id = any($3)',
-    [actor.id, sent.map(({ payload }) => payload.id), actor.clientIds],
-  );
+  const isCopyOfSent = 'source_id = any($1) and owner_id = any($2)';
+  const values = [sent.map(({ payload }) => payload.id), [actor.id, ...actor.clientIds]];
+  const updated = [
+    ...(await findRowsWhere(tx, 'routines', isCopyOfSent, values)),
+    ...(await findRowsWhere(tx, 'exercises', isCopyOfSent, values)),
+  ];
   const claimed = sent.map((edit) => claimedOwner(edit, actor));
-  const owners = new Set([...claimed, ...routines.map(({ ownerId }) => ownerId)]);
+  const owners = new Set([...claimed, ...updated.map(({ ownerId }) => ownerId)]);
   const exercises = await findExerciseCopies(tx, [...owners]);
   const maxes = await findRowsWhere(tx, 'trainingMaxes', 'exercise_id = any($1)', [
     exercises.map(({ row }) => row.id),
   ]);
-  return [...routines, ...exercises, ...maxes];
+  return [...updated, ...exercises, ...maxes];
 }
 
 async function findSessionsOf(tx: Queryable, workoutIds: string[]): Promise<StoredRow[]> {

@@ -15,7 +15,8 @@ import type { Context } from '../../context';
 import { isRefusal, LostRace } from '../../db/database';
 import { lockActor } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
-import { openLedger } from './ledger';
+import { refreshLinkNames } from '../links/links.service';
+import { openLedger, saveLedger } from './ledger';
 import { findClampedStamps, findRowsConcerned, saveClampedStamps } from './push.repository';
 import { saveRows } from './rows.repository';
 
@@ -57,11 +58,11 @@ async function applyBatch(
     const clampedStamps = await findClampedStamps(tx, actor.id, edits);
     const ledger = openLedger(context, await findRowsConcerned(tx, actor, edits));
     const answers = applyPush(ledger, actor, items, clampedStamps);
-    await saveRows(tx, ledger.changes());
     await saveClampedStamps(tx, actor.id, clampedStamps, ledger.now);
-    return { results: answers, changes: ledger.changes() };
+    return { results: answers, changes: await saveLedger(tx, ledger) };
   });
   context.announce(changes);
+  if (edits.some(({ table }) => table === 'users')) await refreshLinkNames(context, caller.id);
   return results;
 }
 

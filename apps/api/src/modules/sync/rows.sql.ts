@@ -54,8 +54,13 @@ export function recordOf(fields: Fields): string {
 }
 
 function valuesFrom(alias: string, fields: Fields): Values {
-  const plain = Object.keys(fields).filter((field) => typeof fields[field] === 'string');
-  return Object.fromEntries(plain.map((field) => [sqlName(field), `${alias}."${field}"`]));
+  const values: Values = {};
+  for (const [field, type] of Object.entries(fields)) {
+    if (typeof type !== 'string') continue;
+    const value = `${alias}."${field}"`;
+    values[sqlName(field)] = type === 'user' ? `nullif(${value}, '${NIL}')` : value;
+  }
+  return values;
 }
 
 const insertSelect = (table: string, values: Values): string =>
