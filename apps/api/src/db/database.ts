@@ -19,7 +19,7 @@ export type Database = Queryable & {
 /** Thrown inside a transaction that acted on rows which have changed since it read them. */
 export class LostRace extends Error {}
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 30_000;
 const MAX_ATTEMPTS = 3;
 const DEADLOCK = '40P01';

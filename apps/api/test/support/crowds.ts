@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Role } from '@rackside/domain/account';
+
 import type { Context } from '../../src/context';
 import { signUp } from '../../src/modules/auth/auth.service';
 import type { TestServer } from './servers';
@@ -7,23 +9,21 @@ import { connectAs, link, type TestUser } from './users';
 
 type Server = Pick<TestServer, 'url' | 'database' | 'clock'>;
 
-/** Many signed-in athletes at once. Hashing is skipped, so none of them has a password. */
-export function addAthletes({ url, database, clock }: Server, count: number): Promise<TestUser[]> {
+/** A signed-in account that is quick to make. Hashing is skipped, so it has no password. */
+export async function addUser(
+  { url, database, clock }: Server,
+  role: Role,
+  displayName: string,
+): Promise<TestUser> {
   const passwords = { hash: async (_password: string) => '' };
-  const context = { database, clock, passwords } as Context;
+  const account = { email: `${randomUUID()}@example.com`, password: '', displayName, role };
+  const session = await signUp({ database, clock, passwords } as Context, account);
+  return connectAs(url, { ...account, ...session });
+}
 
-  const athletes = Array.from({ length: count }, async (_, index) => {
-    const account = {
-      email: `${randomUUID()}@example.com`,
-      password: '',
-      displayName: `Athlete ${index + 1}`,
-    };
-    return connectAs(url, {
-      ...account,
-      ...(await signUp(context, { ...account, role: 'athlete' })),
-    });
-  });
-  return Promise.all(athletes);
+export function addAthletes(server: Server, count: number): Promise<TestUser[]> {
+  const names = Array.from({ length: count }, (_, index) => `Athlete ${index + 1}`);
+  return Promise.all(names.map((name) => addUser(server, 'athlete', name)));
 }
 
 export async function addClients(

@@ -24,7 +24,7 @@ export type TestUser = {
   password: string;
   token: string;
   user: User;
-  /** Gives the status and body, whatever they are. */
+  /** Sends JSON, or a `Blob` as it is. Gives the status and body, whatever they are. */
   send: Send;
   /** Gives the body, and throws unless the request succeeded. */
   call: <Body = any>(method: string, path: string, body?: unknown) => Promise<Body>;
@@ -41,13 +41,14 @@ const BATCH_SIZE = 500;
 
 export function senderFor(serverUrl: string, token?: string): Send {
   return async (method, path, body) => {
+    const isFile = body instanceof Blob;
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && !isFile && { 'content-type': 'application/json' }),
       },
-      body: JSON.stringify(body),
+      body: isFile ? body : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
