@@ -10,5 +10,6 @@ export { programs } from './programs';
 export { progress } from './progress';
 export { routines } from './routines';
 export { settings } from './settings';
+export { shell } from './shell';
 export { storage } from './storage';
 export { sync } from './sync';

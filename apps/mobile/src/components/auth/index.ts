@@ -1,0 +1,2 @@
+export * from './AuthPage';
+export * from './CredentialFields';

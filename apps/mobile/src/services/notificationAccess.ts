@@ -1,0 +1,22 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+
+/** `denied` can be undone only in the system's settings. */
+export type Permission = 'granted' | 'denied' | 'undecided';
+
+export type NotificationAccess = {
+  check(): Promise<Permission>;
+  request(): Promise<Permission>;
+  openSystemSettings(): Promise<void>;
+};
+
+function permissionOf(answer: Notifications.NotificationPermissionsStatus): Permission {
+  if (answer.granted) return 'granted';
+  return answer.canAskAgain ? 'undecided' : 'denied';
+}
+
+export const phoneNotificationAccess: NotificationAccess = {
+  check: () => Notifications.getPermissionsAsync().then(permissionOf),
+  request: () => Notifications.requestPermissionsAsync().then(permissionOf),
+  openSystemSettings: () => Linking.openSettings(),
+};
