@@ -1,4 +1,5 @@
 import {
+  createApiClient,
   hasStatus,
   type ApiCall,
   type ApiClient,
@@ -24,5 +25,15 @@ export function clientOver(transport: Transport, credentials?: Credentials): Api
     },
     listen: (handlers) => transport.listen(handlers, credentials?.token),
     signedIn: (next) => clientOver(transport, next),
+  };
+}
+
+/** The app's own HTTP and websocket client, to a real server. */
+export function overHttp(url: string): Transport {
+  const clientFor = (token?: string): ApiClient =>
+    createApiClient(url, token ? { token, onUnauthorized: () => {} } : undefined);
+  return {
+    send: (call, token) => clientFor(token).request(call),
+    listen: (handlers, token) => clientFor(token).listen(handlers),
   };
 }

@@ -8,7 +8,7 @@ import {
   parseShareId,
   type CoachLink,
 } from '@rackside/domain/coaching';
-import { assignProgram, mayAccess } from '@rackside/domain/sync';
+import { assignProgram, mayAccess, trainingDaysOf } from '@rackside/domain/sync';
 
 import { ApiError } from '@/services/api';
 
@@ -75,8 +75,9 @@ export function coachingRoutes(records: Records): Routes {
     'DELETE /links/:id'({ caller, id }) {
       const userId = caller().id;
       const link = records.all('coachLinks').find((other) => other.id === id);
-      if (!link || ![link.coachId, link.athleteId].includes(userId)) {
-        throw new ApiError(404, 'There is no such link');
+      if (!link) throw new ApiError(404, 'There is no such link');
+      if (![link.coachId, link.athleteId].includes(userId)) {
+        throw new ApiError(403, 'You do not have access');
       }
       saveLink({ ...link, status: 'ended' });
     },
@@ -97,16 +98,19 @@ export function coachingRoutes(records: Records): Routes {
       const coach = records.actorOf(caller());
       const { athleteIds, ...assignment } = parsed(assignRequestSchema, body);
       const program = records.all('programs').find((other) => other.id === id);
-      if (program?.coachId !== coach.id) throw new ApiError(404, 'There is no such program');
-      if (!athleteIds.every((athleteId) => mayAccess(coach, athleteId))) {
+      if (!program || program.deletedAt) throw new ApiError(404, 'There is no such program');
+      if (program.coachId !== coach.id || !athleteIds.every((each) => mayAccess(coach, each))) {
         throw new ApiError(403, 'You do not have access');
       }
-      if (assignmentIds.has(assignment.assignmentId)) return { scheduled: 0 };
-      assignmentIds.add(assignment.assignmentId);
-      const counts = records.transact((ledger) =>
-        athleteIds.map((athleteId) => assignProgram(ledger, program, { ...assignment, athleteId })),
-      );
-      return { scheduled: counts.reduce((sum, count) => sum + count) };
+      const plan = { ...program, days: trainingDaysOf(program, records.all('routines')) };
+      if (!assignmentIds.has(assignment.assignmentId)) {
+        assignmentIds.add(assignment.assignmentId);
+        records.transact((ledger) => {
+          for (const athleteId of athleteIds)
+            assignProgram(ledger, plan, { ...assignment, athleteId });
+        });
+      }
+      return { scheduled: plan.days.length * athleteIds.length };
     },
   };
 }
