@@ -58,6 +58,7 @@ export interface Leg {
 
 export interface Skeleton {
   pose: Pose;
+  view: View;
   /** Places `[up the spine from the hip, towards the chest]`. */
   trunk: Placement;
   arm: Arm;
@@ -151,6 +152,7 @@ function inProfile(pose: Pose): Skeleton {
   const shoulder = shoulderOf(pose);
   return {
     pose,
+    view: 'side',
     trunk: trunkOf(pose),
     arm: solveArm(shoulder, arm, 1),
     leg: solveLeg(hip, leg, 1),
@@ -163,13 +165,14 @@ function inProfile(pose: Pose): Skeleton {
   };
 }
 
-function squareOn(pose: Pose): Skeleton {
+function squareOn(pose: Pose, view: View): Skeleton {
   const { hip, arm, leg, shrug = 0 } = pose;
   const { farArm = mirrored(arm, hip[0]), farLeg = mirrored(leg, hip[0]) } = pose;
   const trunk = trunkOf(pose);
   const shoulderLine = BONES.spine - 2 + shrug;
   return {
     pose,
+    view,
     trunk,
     arm: solveArm(trunk([shoulderLine, HALF_SHOULDERS]), arm, 1),
     leg: solveLeg(trunk([0, HALF_HIPS]), leg, 1),
@@ -179,5 +182,5 @@ function squareOn(pose: Pose): Skeleton {
 }
 
 export function skeletonOf(pose: Pose, view: View): Skeleton {
-  return view === 'side' ? inProfile(pose) : squareOn(pose);
+  return view === 'side' ? inProfile(pose) : squareOn(pose, view);
 }

@@ -39,12 +39,12 @@ export function axes(origin: Point, towards: number, side = 1): Placement {
   return ([x, y]) => add(add(origin, along, x), across, y * side);
 }
 
-/** The centre of the circle through three points. */
-export function centreOfArc(a: Point, b: Point, c: Point): Point {
-  const [bx, by] = subtract(b, a);
-  const [cx, cy] = subtract(c, a);
-  const [toB, toC] = [bx ** 2 + by ** 2, cx ** 2 + cy ** 2];
-  return add(a, [cy * toB - by * toC, bx * toC - cx * toB], 1 / (2 * (bx * cy - by * cx)));
+/** Points along the smooth curve that passes through all three. */
+export function curveThrough(a: Point, b: Point, c: Point): Point[] {
+  const control = between(between(a, c), b, 2);
+  return Array.from({ length: 13 }, (_, index) => index / 12).map((share) =>
+    between(between(a, control, share), between(control, c, share), share),
+  );
 }
 
 /** Reads a list such as `'0,0 4,2.5'`. */
