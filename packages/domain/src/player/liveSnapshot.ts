@@ -45,7 +45,7 @@ export function liveSnapshot(snapshot: Snapshot, logs: readonly SetLog[], gym: G
 
       // A warm-up is written before its top set, so it takes the load that is planned for it.
       const upcoming = swappedFrom ? [] : item.sets.filter(mayBeTopSet);
-      const top = topSetKg(topSets.length > 0 ? topSets : upcoming, ownLogs);
+      const top = topSets.length > 0 ? topSetKg(topSets, ownLogs) : topSetKg(upcoming, []);
       return top === null
         ? set
         : { ...set, load: percentOfKg(top, percentOfTopSet, exerciseId, gym) };

@@ -1,5 +1,6 @@
 import { isWarmUp } from '../analytics';
 import { loadableKg } from '../loading';
+import { mainSets } from '../progression';
 import type { Lift, Performance } from '../session';
 import type { Gym } from './plan';
 import { placeOf, type Step } from './steps';
@@ -36,11 +37,11 @@ function openingLoad(step: Step, before: Step | undefined, lastTime: Lift | unde
 function openingReps({ item, set }: Step, before: Lift | undefined, lastTime: Lift | undefined) {
   const { reps, repsMax } = set.target;
   if (!reps) return before?.reps ?? lastTime?.reps ?? FIRST_TRY.reps;
-  if (!repsMax || !lastTime) return reps;
 
-  const move = item.reason?.kind;
-  if (move && move !== 'climb') return reps;
-  return Math.min(repsMax, Math.max(reps, lastTime.reps + (move === 'climb' ? 1 : 0)));
+  const { reason } = item;
+  const oneMore = (reason?.made[mainSets(item).indexOf(set)] ?? 0) + 1;
+  const goal = reason ? (reason.kind === 'climb' ? oneMore : reps) : (lastTime?.reps ?? reps);
+  return Math.min(repsMax ?? reps, Math.max(reps, goal));
 }
 
 /** The best guess at what will be lifted, so that a set done as planned needs no typing. */

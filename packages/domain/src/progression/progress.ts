@@ -92,10 +92,11 @@ export function progress(
   const byKg = { advance: rule.stepKg, back_off: -backOffKg, climb: 0, repeat: 0 }[kind];
   const load = byKg === 0 ? last.load : moved(last.load, byKg * harder, exercise, rack);
 
+  const made = (attempts[0] ?? []).flatMap((lift) => lift?.durationSec ?? lift?.reps ?? []);
   const today = shiftedTo(load, sets, exercise, rack);
   return {
     ...item,
     sets: item.sets.map((set) => today.find(({ id }) => id === set.id) ?? set),
-    reason: { kind, changeKg: roundTo(Math.abs(load - last.load), 6), misses },
+    reason: { kind, changeKg: roundTo(Math.abs(load - last.load), 6), made, misses },
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { routineItemSchema, setTargetSchema } from '../routine';
-import { idField, LIMITS, loadField, orNull, RANGES, wholeNumberIn } from '../validation';
+import { idField, LIMITS, loadField, orNull } from '../validation';
 
 const plannedSetSchema = z.object({
   id: idField,
@@ -19,7 +19,9 @@ export type PlannedSet = z.output<typeof plannedSetSchema>;
 const progressionReasonSchema = z.object({
   kind: z.enum(['advance', 'climb', 'repeat', 'back_off']),
   changeKg: loadField,
-  misses: wholeNumberIn('Misses', RANGES.order),
+  /** The reps of each set last time, or the seconds of each hold. */
+  made: z.array(z.int().positive()).max(LIMITS.plannedSets),
+  misses: z.int().nonnegative(),
 });
 export type ProgressionReason = z.output<typeof progressionReasonSchema>;
 

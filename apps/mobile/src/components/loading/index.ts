@@ -1,0 +1,3 @@
+export * from './PlateGuide';
+export * from './TrainingMaxForm';
+export * from './TrainingMaxSheet';
