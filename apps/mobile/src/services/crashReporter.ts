@@ -12,7 +12,6 @@ export function startCrashReporter(apiKey: string): CrashReporter {
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     maxBreadcrumbs: 0,
-    collectUserIp: false,
     logger: null,
     onError(event) {
       // Left alone, Bugsnag describes the device, and names a signed-out user by a device id.
