@@ -26,7 +26,11 @@ export function heatBucket(volume: number, maximum: number): number {
   return Math.max(1, Math.ceil(roundTo((volume / maximum) * HEAT_BUCKETS, 6)));
 }
 
-function sharesOf({ primaryMuscle, secondaryMuscles }: ExerciseTraits): Map<Muscle, number> {
+/** How much of a set counts for each muscle that the exercise works. */
+export function muscleShares({
+  primaryMuscle,
+  secondaryMuscles,
+}: Omit<ExerciseTraits, 'tracking'>): Map<Muscle, number> {
   const shares = new Map(secondaryMuscles.map((muscle) => [muscle, SECONDARY_SHARE]));
   return shares.set(primaryMuscle, 1);
 }
@@ -45,7 +49,7 @@ export function muscleHeat(
       const exercise = exerciseOf(set.exerciseId);
       if (!exercise) continue;
       const volume = setVolume(set, bodyWeight, exerciseOf);
-      for (const [muscle, share] of sharesOf(exercise)) {
+      for (const [muscle, share] of muscleShares(exercise)) {
         const total = totals.get(muscle)!;
         total.volume += volume * share;
         total.sets += share;

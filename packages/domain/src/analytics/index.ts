@@ -5,3 +5,4 @@ export * from './periods';
 export * from './plot';
 export * from './records';
 export * from './series';
+export * from './week';

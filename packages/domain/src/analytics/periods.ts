@@ -16,3 +16,9 @@ export function periodRange(period: ChartPeriod, today: Day): DayRange {
     ? { ...recentDays(1, today), from: FIRST_DAY }
     : recentDays(PERIOD_DAYS[period], today);
 }
+
+/** The period that a chart opens on: three months, or as far back as its latest point lies. */
+export function periodReaching(latest: Day, today: Day): ChartPeriod {
+  const periods = ['quarter', 'year'] as const;
+  return periods.find((period) => latest >= periodRange(period, today).from) ?? 'all';
+}

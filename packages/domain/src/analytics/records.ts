@@ -1,7 +1,7 @@
 import type { Tracking } from '../exercise';
 import type { Lift, SetLog } from '../session';
 import { groupBy } from './groupBy';
-import { estimatedOneRepMax, isWarmUp } from './load';
+import { estimatedOneRepMax, isWarmUp, movesBodyWeight } from './load';
 
 /** As much of a set as records need. */
 export type Effort = Pick<Lift, 'reps' | 'load' | 'durationSec'> & Partial<Pick<Lift, 'kind'>>;
@@ -126,4 +126,32 @@ export function recordsOfSession(
         .map((record) => ({ ...record, exerciseId, setId: lift.id }));
     });
   });
+}
+
+/**
+ * An exercise's headline records, each on the lift that holds it. For a lift done with the body's
+ * own weight, the `repMax` among them is the set with the most reps.
+ */
+export function standingRecords<T extends Effort>(
+  lifts: readonly T[],
+  tracking: Tracking,
+): (Omit<T, 'kind'> & LiftRecord)[] {
+  return RECORD_KINDS[tracking].flatMap((kind) => {
+    const holder =
+      kind === 'repMax' ? repMaxes(lifts, tracking).at(-1) : recordHolder(lifts, kind, tracking);
+    if (!holder) return [];
+    const value = recordValue(kind, holder);
+    const isWorthShowing =
+      kind === 'repMax'
+        ? movesBodyWeight(tracking) || value === 0
+        : value > 0 || tracking === 'assisted';
+    return isWorthShowing ? { ...holder, kind, value } : [];
+  });
+}
+
+/** The set that stands for an exercise in a session: the hardest, and of those the most reps. */
+export function topLift<T extends Effort>(lifts: readonly T[], tracking: Tracking): T | undefined {
+  const mostRepsFirst = [...lifts].sort((a, b) => b.reps - a.reps);
+  const kind = tracking === 'timed' ? 'longest' : 'heaviest';
+  return recordHolder(mostRepsFirst, kind, tracking) ?? lifts.at(-1);
 }

@@ -17,7 +17,7 @@ export type Point = { date: Day; value: number };
 export type Series = Point[];
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-const mean = (values: number[]): number => sum(values) / values.length;
+export const mean = (values: number[]): number => sum(values) / values.length;
 const highest = (values: number[]): number => Math.max(...values);
 
 function perDay(readings: readonly Point[], combine: (values: number[]) => number): Series {

@@ -1,7 +1,6 @@
 import type { Day } from '../calendar';
-import type { BodyWeight } from './body.validation';
+import type { WeighIn } from './body.validation';
 
-export type WeighIn = Pick<BodyWeight, 'date' | 'weightKg'>;
 /** The athlete's weight on a day, in kg. `null` when they have never weighed in. */
 export type BodyWeightOn = (day: Day) => number | null;
 

@@ -1,4 +1,5 @@
 export * from './countingSets';
 export * from './outcomes';
 export * from './session.validation';
+export * from './sessionDetails';
 export * from './snapshot.validation';

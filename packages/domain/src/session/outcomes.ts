@@ -1,5 +1,5 @@
 import type { Tracking } from '../exercise';
-import type { Lift, Session, SessionLog, SetLog } from './session.validation';
+import type { Lift, Session, SessionLog, SetKind, SetLog } from './session.validation';
 import type { PlannedExercise, PlannedSet } from './snapshot.validation';
 
 /** One line of a session: a set that was lifted, planned, or both. */
@@ -68,4 +68,8 @@ export function outcomesOf({ session, sets }: SessionLog): ExerciseOutcome[] {
     add(item ?? null, actual.exerciseId, { status: 'lifted', planned: null, actual });
   }
   return [...exercises.values()];
+}
+
+export function kindOf(outcome: SetOutcome): SetKind {
+  return outcome.actual ? outcome.actual.kind : outcome.planned.target.kind;
 }

@@ -1,0 +1,1 @@
+export { BodyLogScreen as default } from '@/screens/body-log/BodyLogScreen';

@@ -1,0 +1,128 @@
+import { CHART_PERIODS, type Point, type Series } from '@rackside/domain/analytics';
+import type { Day } from '@rackside/domain/calendar';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, Loaded, Row, SectionHeading, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useUser } from '@/hooks/useUser';
+
+import { Change } from './Change';
+import { Hint } from './Hint';
+import { Plot } from './Plot';
+import { QuietTabs } from './QuietTabs';
+import type { PeriodChoice } from './usePeriod';
+import { useScale, type Quantity } from './useScale';
+
+type ChartProps = {
+  athleteId: string;
+  title: string;
+  quantity: Quantity;
+  /** What the athlete should log next while there is no line yet. */
+  hint: string;
+};
+
+type Props = ChartProps & {
+  /** `undefined` until its `source` has been read. */
+  series: Series | undefined;
+  source: Pick<UseQueryResult, 'error' | 'refetch'>;
+  period: PeriodChoice;
+  /** Beside the title. */
+  aside?: ReactNode;
+  /** Controls between the title and the chart. */
+  children?: ReactNode;
+};
+
+export function ChartCard({
+  series,
+  source: { error, refetch },
+  period,
+  aside,
+  children,
+  ...chart
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { title } = chart;
+  return (
+    <Card role="group" aria-label={title}>
+      <SectionHeading title={title} aside={aside} />
+      {children}
+      <Loaded query={{ data: series, error, refetch }}>
+        {(points) => <Chart series={points} {...chart} />}
+      </Loaded>
+      <QuietTabs
+        label={t('progress.chart.period', { title })}
+        options={CHART_PERIODS.map((value) => ({
+          value,
+          label: t(`progress.chart.periods.${value}`),
+        }))}
+        value={period.chosen}
+        onChange={period.choose}
+      />
+    </Card>
+  );
+}
+
+function Chart({
+  athleteId,
+  title,
+  quantity,
+  hint,
+  series,
+}: ChartProps & { series: Series }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const scale = useScale(quantity);
+  const isOwn = useUser().id === athleteId;
+  const [markedDay, setMarkedDay] = useState<Day | null>(null);
+
+  const [first, latest] = [series[0], series.at(-1)];
+  const nextStep = <Hint message={isOwn ? hint : t('progress.chart.clientHint')} />;
+  if (!first || !latest) return nextStep;
+
+  const marked = series.find(({ date }) => date === markedDay) ?? latest;
+  const captionOf = ({ date }: Point): string => {
+    if (quantity === 'volume') return t('progress.chart.weekOf', { day: format.day(date) });
+    const day = format.day(date, 'medium');
+    return date === latest.date ? t('progress.chart.latest', { day }) : day;
+  };
+
+  return (
+    <>
+      <Row align="flex-end">
+        <Column grow gap="none">
+          <Text variant="numeralLarge">{scale.text(marked.value)}</Text>
+          <Text variant="caption" tone="muted">
+            {captionOf(marked)}
+          </Text>
+        </Column>
+        {scale.showsChange && marked !== first && (
+          <Column gap="xs" align="flex-end">
+            <Change difference={marked.value - first.value} text={scale.text} />
+            <Text variant="caption" tone="muted">
+              {t('progress.chart.since', { day: format.day(first.date) })}
+            </Text>
+          </Column>
+        )}
+      </Row>
+      {first === latest ? (
+        nextStep
+      ) : (
+        <Plot
+          series={series}
+          scale={scale}
+          label={t('progress.chart.summary', {
+            title,
+            first: scale.text(first.value),
+            from: format.day(first.date),
+            last: scale.text(latest.value),
+            to: format.day(latest.date),
+          })}
+          marked={marked}
+          onMark={setMarkedDay}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { thinSeries, type Series } from '@rackside/domain/analytics';
+import { memo, type ReactElement } from 'react';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { useColors } from '@/theme';
+
+import { PLOT_HEIGHT, PLOT_INSET, type PlotLayout } from './plotLayout';
+
+const WIDTH_PER_POINT = 3;
+const WIDTH_PER_DOT = 9;
+
+type Props = { series: Series; layout: PlotLayout };
+
+/** The line and the wash beneath it. It is not drawn again while a finger moves over it. */
+export const PlotLine = memo(function PlotLine({ series, layout }: Props): ReactElement {
+  const color = useColors().accentText;
+  const { width, xOf, yOf } = layout;
+  const points = thinSeries(series, Math.floor(width / WIDTH_PER_POINT));
+  const isCrowded = points.length > width / WIDTH_PER_DOT;
+
+  return (
+    <LineChart
+      data={points.map(({ date, value }, index) => ({
+        value: PLOT_INSET + PLOT_HEIGHT - yOf(value),
+        spacing: xOf(points[index + 1]?.date ?? date) - xOf(date),
+      }))}
+      width={width}
+      height={PLOT_HEIGHT}
+      maxValue={PLOT_HEIGHT}
+      initialSpacing={PLOT_INSET}
+      endSpacing={PLOT_INSET}
+      // The library draws its highest value one pixel above this.
+      yAxisExtraHeight={PLOT_INSET + 1}
+      // Its own axes label points, not dates.
+      hideAxesAndRules
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      disableScroll
+      color={color}
+      thickness={isCrowded ? 1.5 : 2}
+      hideDataPoints={isCrowded}
+      dataPointsColor={color}
+      dataPointsRadius={3}
+      areaChart
+      startFillColor={color}
+      endFillColor={color}
+      startOpacity={0.2}
+      endOpacity={0.01}
+    />
+  );
+});
