@@ -85,13 +85,19 @@ export const formatInput: Format['input'] = (value) =>
     ? numbers({ maximumFractionDigits: 3, useGrouping: false }).format(value)
     : '';
 
-export const formatDay: Format['day'] = (value, style = 'short') => {
+const formatDay: Format['day'] = (value, style = 'short') => {
   const options = DAY_STYLES[style];
   const needsYear = 'day' in options && !value.startsWith(String(new Date().getFullYear()));
   return dates({ ...options, ...(needsYear && { year: 'numeric' }), timeZone: 'UTC' }).format(
     new Date(value),
   );
 };
+
+/** A day within the coming week goes by its name alone. */
+export function formatComingDay(day: Day): string {
+  const daysAhead = daysBetween(localDay(new Date()), day);
+  return formatDay(day, daysAhead >= 0 && daysAhead < 7 ? 'weekday' : 'full');
+}
 
 function createFormat(unit: Unit): Format {
   const weight: Format['weight'] = (kg, maxDecimals) =>

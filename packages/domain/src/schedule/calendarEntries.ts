@@ -11,28 +11,26 @@ export type CalendarEntry<Workout extends ScheduledWorkout = ScheduledWorkout> =
   session: Session | null;
 };
 
-const statusOf = (session: Session): WorkoutStatus => (session.endedAt ? 'done' : 'in_progress');
-
-/** Joins workouts to their sessions, and adds the sessions that were never scheduled. */
+/** A session stands on the day it was played, in place of the workout that it answers. */
 export function calendarEntries<Workout extends ScheduledWorkout>(
   workouts: readonly Workout[],
   sessions: readonly Session[],
 ): CalendarEntry<Workout>[] {
-  const byWorkout = new Map(sessions.map((session) => [session.scheduledId, session]));
-  return [
-    ...workouts.map((workout) => {
-      const session = byWorkout.get(workout.id) ?? null;
-      const status = session ? statusOf(session) : workout.status;
-      return { id: workout.id, date: workout.date, status, workout, session };
-    }),
-    ...sessions
-      .filter((session) => session.scheduledId === null)
-      .map((session) => ({
-        id: session.id,
-        date: session.date,
-        status: statusOf(session),
-        workout: null,
-        session,
-      })),
-  ];
+  const played = sessions.map((session): CalendarEntry<Workout> => ({
+    id: session.id,
+    date: session.date,
+    status: session.endedAt ? 'done' : 'in_progress',
+    workout: workouts.find(({ id }) => id === session.scheduledId) ?? null,
+    session,
+  }));
+  const unplayed = workouts
+    .filter((workout) => !played.some((entry) => entry.workout === workout))
+    .map((workout) => ({
+      id: workout.id,
+      date: workout.date,
+      status: workout.status,
+      workout,
+      session: null,
+    }));
+  return [...played, ...unplayed];
 }

@@ -9,7 +9,7 @@ const workout = (id, date, fields = {}) => ({
 });
 
 describe('calendarEntries', () => {
-  it('calls a workout done when it has a finished session, whatever its row says', () => {
+  it('shows a finished workout as done on the day it was played, whatever its row says', () => {
     const session = {
       id: 's',
       scheduledId: 'w',
@@ -17,7 +17,7 @@ describe('calendarEntries', () => {
       endedAt: '2027-03-01T10:00:00.000Z',
     };
     expect(calendarEntries([workout('w', '2027-03-05')], [session])).toMatchObject([
-      { id: 'w', date: '2027-03-05', status: 'done', session },
+      { id: 's', date: '2027-03-01', status: 'done', session },
     ]);
   });
 

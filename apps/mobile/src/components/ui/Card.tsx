@@ -25,6 +25,22 @@ export function ListCard({ children, style, ...props }: FlexProps): ReactElement
   );
 }
 
+/** One row's share of a card, for a list that draws only the rows in view. */
+export function CardSlice({
+  isFirst,
+  isLast,
+  ...props
+}: FlexProps & { isFirst: boolean; isLast: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card
+      gap="none"
+      style={[styles.list, !isFirst && styles.openTop, !isLast && styles.openBottom]}
+      {...props}
+    />
+  );
+}
+
 /** The one navy card of a screen. Everything inside it takes colours that stand on navy. */
 export function Hero({ children, style, ...props }: FlexProps): ReactElement {
   return (
@@ -47,6 +63,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   list: { padding: 0, overflow: 'hidden' },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   hero: {
     borderRadius: radius.hero,
     borderColor: colors.heroBorder,

@@ -1,3 +1,4 @@
+import type { Day } from '@rackside/domain/calendar';
 import type {
   AssignRequest,
   AssignResponse,
@@ -6,6 +7,7 @@ import type {
   LinkResponse,
   MissingMaxes,
 } from '@rackside/domain/coaching';
+import type { FeedFilter, FeedPage, RosterResponse } from '@rackside/domain/review';
 
 import type { ApiClient } from './api.types';
 
@@ -31,4 +33,15 @@ export function assignProgram(
 
 export function getMissingMaxes(api: ApiClient, programId: string): Promise<MissingMaxes> {
   return api.request({ method: 'GET', path: `/programs/${programId}/missing-maxes` });
+}
+
+export function getRoster(api: ApiClient, today: Day): Promise<RosterResponse> {
+  return api.request({ method: 'GET', path: '/coach/clients', query: { today } });
+}
+
+export function getFeed(
+  api: ApiClient,
+  query: { filter: FeedFilter; cursor?: string },
+): Promise<FeedPage> {
+  return api.request({ method: 'GET', path: '/coach/feed', query });
 }

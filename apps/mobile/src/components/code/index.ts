@@ -1,0 +1,2 @@
+export * from './CodeEntry';
+export * from './QrCard';
