@@ -46,20 +46,10 @@ function shelfOf<T extends RowTable>({ userId }: Commit, table: T, row: AnyRow):
   return { table, athleteId: factsOf(table, row).ownerId ?? userId };
 }
 
-/**
- * An id that sorts by its stamp. Equal stamps go to the greater id, so two edits of a row keep
- * their order even when the server clamps both to the same moment.
- */
-function sortableId(stamp: string, randomId: string): string {
-  const time = Date.parse(stamp).toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}${randomId.slice(13)}`;
-}
-
 type Write = Pick<OutboxItem, 'athleteId' | 'table' | 'op' | 'payload' | 'isNew' | 'createdAt'>;
 
 async function enqueue({ writer, newId }: Commit, write: Write): Promise<AnyRow> {
-  const id = sortableId(write.createdAt, newId());
-  const item: OutboxItem = { ...write, id, state: 'pending', attempts: 0, message: null };
+  const item: OutboxItem = { ...write, id: newId(), state: 'pending', attempts: 0, message: null };
   await editOutbox(writer, (items) => [...items, item]);
   writer.touch(topicOf(item.athleteId, item.table));
   if (item.table === 'sessions') writer.touch(...historyTopics(item.payload as Session));
