@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
@@ -9,21 +10,42 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { App, Context } from './context';
 import { requireToken } from './middlewares/auth';
 import { answerError, answerNotFound } from './middlewares/errorHandler';
+import { addSecurityHeaders } from './middlewares/securityHeaders';
+import { serveWebApp } from './middlewares/webApp';
 import { ROUTE_MODULES } from './modules';
 import { createPasswords } from './modules/auth/passwords';
 import { createAnnouncer } from './modules/realtime/announcer';
 
-export type AppOptions = Pick<Context, 'database' | 'mailer' | 'clock'>;
+export type AppOptions = Pick<Context, 'database' | 'mailer' | 'clock'> & {
+  /** The folder of a web export to serve beside the API. */
+  webRoot?: string;
+  /** The other origins whose pages may call the API. */
+  corsOrigins?: (string | RegExp)[];
+  /** The proxies that are believed when they name a client's address. */
+  trustedProxies?: string[];
+};
 
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
-export async function buildApp(options: AppOptions): Promise<App> {
-  const app = fastify({ logger: { level: 'warn' } }).withTypeProvider<ZodTypeProvider>();
+export async function buildApp({
+  webRoot,
+  corsOrigins = [],
+  trustedProxies = [],
+  ...options
+}: AppOptions): Promise<App> {
+  const app = fastify({
+    logger: { level: 'warn' },
+    trustProxy: trustedProxies,
+  }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(answerNotFound);
 
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
+  await addSecurityHeaders(app);
+  await app.register(cors, {
+    origin: corsOrigins,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    maxAge: 86_400,
+  });
   await app.register(compress, {
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });
@@ -38,5 +60,8 @@ export async function buildApp(options: AppOptions): Promise<App> {
     requireToken(api, context);
     for (const addRoutes of ROUTE_MODULES) addRoutes(api, context);
   });
+
+  if (webRoot) await app.register(serveWebApp, { root: resolve(webRoot) });
+  else app.setNotFoundHandler(answerNotFound);
   return app;
 }

@@ -1,22 +1,25 @@
-import { buildApp } from './app';
+import { join } from 'node:path';
+
 import { readEnv } from './config/env';
-import { openDatabase } from './db/database';
-import { migrate } from './db/migrate';
+import { serve } from './serve';
 
-async function serve(): Promise<void> {
-  const env = readEnv(process.env);
-  await migrate(env.DATABASE_URL);
-  const database = openDatabase(env.DATABASE_URL);
-  const app = await buildApp({ database, mailer: null, clock: () => new Date() });
-  const address = await app.listen({ host: env.HOST, port: env.PORT });
-  console.log(`Rackside is listening on ${address}`);
+const WEB_EXPORT = join(__dirname, '../../mobile/dist');
+const SHUTDOWN_LIMIT_MS = 25_000;
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close().then(database.close));
-  }
+function fail(error: NodeJS.ErrnoException): never {
+  // When a host has several addresses and none answers, Node gives a code and no message.
+  console.error(`Rackside stopped: ${error.message || error.code}`);
+  process.exit(1);
 }
 
-serve().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+async function main(): Promise<void> {
+  const server = await serve(readEnv(process.env), { webRoot: WEB_EXPORT });
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log(`Rackside is listening on ${server.url}`);
+
+  await signalled;
+  setTimeout(fail, SHUTDOWN_LIMIT_MS, new Error('Requests did not finish in time')).unref();
+  await server.stop();
+}
+
+main().catch(fail);

@@ -7,7 +7,8 @@ export type Permission = 'granted' | 'denied' | 'undecided';
 export type NotificationAccess = {
   check(): Promise<Permission>;
   request(): Promise<Permission>;
-  openSystemSettings(): Promise<void>;
+  /** A web page cannot open its browser's settings. */
+  openSystemSettings?(): Promise<void>;
 };
 
 function permissionOf(answer: Notifications.NotificationPermissionsStatus): Permission {

@@ -1,0 +1,5 @@
+import { exportWebApp } from './webExport';
+
+export default async function globalSetup(): Promise<void> {
+  await exportWebApp('production');
+}
