@@ -5,7 +5,8 @@ import type { Lift, Performance } from '../session';
 import type { Gym } from './plan';
 import { placeOf, type Step } from './steps';
 
-const FIRST_TRY = { reps: 8, durationSec: 30 };
+/** For an exercise with no target and no history. */
+export const FIRST_TRY = { reps: 8, durationSec: 30 };
 
 /** What the Player's fields start from. The load is `null` while a training max is missing. */
 export type OpeningLift = Omit<Lift, 'load'> & { load: number | null };

@@ -39,7 +39,7 @@ export function CorrectSetSheet({ set, exercise, onUndone, onClose }: Props): Re
         <Button
           variant="ghost"
           tone="danger"
-          icon="arrow-undo-outline"
+          icon="trash-outline"
           label={t('player.set.undo')}
           onPress={() => undo.mutate()}
         />

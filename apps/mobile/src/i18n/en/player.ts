@@ -97,7 +97,7 @@ export const player = {
     rpeRange: '1 to 10, in steps of 0.5',
     kind: 'Kind of set',
     correct: 'Correct set',
-    undo: 'Undo this set',
+    undo: 'Remove set',
   },
   rest: {
     title: 'Rest',

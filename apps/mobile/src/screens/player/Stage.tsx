@@ -1,0 +1,56 @@
+import { useRef, type ReactElement } from 'react';
+
+import { useTrackRecords } from '@/hooks/usePerformances';
+import type { RunningRest } from '@/hooks/useRest';
+
+import { CompleteSetSheet, type SheetOpener } from './CompleteSetSheet';
+import { ExerciseHero } from './ExerciseHero';
+import { NextSetCard } from './NextSetCard';
+import { NoSetsLeft } from './NoSetsLeft';
+import { RecordBanner } from './RecordBanner';
+import { RestHero } from './RestHero';
+import { SetCard } from './SetCard';
+import type { Player } from './usePlayer';
+
+type Props = { player: Player; rest: RunningRest | null; onFinish: () => void };
+
+/** What the athlete is doing now: lifting, resting, or done. */
+export function Stage({ player, rest, onFinish }: Props): ReactElement {
+  const { current, log } = player;
+  const sheet = useRef<SheetOpener>(null);
+  const exerciseIds = current?.group.map(({ exerciseId }) => exerciseId) ?? [];
+  const { data: earlier, isPending } = useTrackRecords(
+    log.session.athleteId,
+    exerciseIds,
+    log.session,
+  );
+  const lastTime = current ? earlier?.[current.item.exerciseId]?.recent.at(-1) : undefined;
+
+  return (
+    <>
+      <RecordBanner player={player} />
+      {!current && <NoSetsLeft player={player} onFinish={onFinish} />}
+      {current && rest && (
+        <>
+          <RestHero rest={rest} />
+          <NextSetCard player={player} step={current} lastTime={lastTime} />
+        </>
+      )}
+      {current && !rest && (
+        <>
+          <ExerciseHero player={player} step={current} />
+          {!isPending && (
+            <SetCard
+              key={current.item.id}
+              player={player}
+              step={current}
+              lastTime={lastTime}
+              onComplete={(lift) => sheet.current?.open({ ...player.open(current), ...lift })}
+            />
+          )}
+        </>
+      )}
+      <CompleteSetSheet ref={sheet} exerciseOf={player.exerciseOf} />
+    </>
+  );
+}
