@@ -3,7 +3,15 @@ import fc from 'fast-check';
 import { aSet } from '../../test/sessionLogs';
 import { TRACKINGS, type Tracking } from '../exercise';
 import { amendSet, countingSets, SET_KINDS } from '../session';
-import { bestsOf, recordsOfLift, recordsOfSession, repMaxes, type Effort } from './records';
+import {
+  bestsOf,
+  recordsOfLift,
+  recordsOfSession,
+  repMaxes,
+  standingRecords,
+  topLift,
+  type Effort,
+} from './records';
 
 const lift = (load: number, reps: number, rest: Partial<Effort> = {}): Effort => ({
   load,
@@ -126,4 +134,21 @@ test('merged summaries decide records exactly as the whole history does', () => 
     }),
     { seed: 5, numRuns: 500 },
   );
+});
+
+test.each([
+  ['weight', [lift(100, 6), lift(110, 1)], { heaviest: [110, 1], oneRepMax: [100, 6] }],
+  ['bodyweight', [lift(0, 12), lift(0, 15)], { repMax: [0, 15] }],
+  ['bodyweight', [lift(0, 12), lift(20, 5)], { heaviest: [20, 5], repMax: [0, 12] }],
+  ['assisted', [lift(20, 10), lift(0, 2)], { heaviest: [0, 2], repMax: [20, 10] }],
+  ['timed', [hold(60), hold(30, 10)], { longest: [0, 1], heaviest: [10, 1] }],
+] as const)('the headline records of a %s exercise', (tracking, lifts, expected) => {
+  const held = standingRecords(lifts, tracking).map(({ kind, load, reps }) => [kind, [load, reps]]);
+  expect(Object.fromEntries(held)).toEqual(expected);
+});
+
+test('the top set is the heaviest working set with the most reps', () => {
+  const lifts = [lift(120, 1, { kind: 'warmup' }), lift(100, 4), lift(100, 5), lift(80, 10)];
+  expect(topLift(lifts, 'weight')).toEqual(lift(100, 5));
+  expect(topLift(lifts, 'assisted')).toEqual(lift(80, 10));
 });

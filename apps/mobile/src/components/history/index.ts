@@ -1,3 +1,4 @@
+export * from './EditableReport';
 export * from './MonthlyList';
 export * from './NoSessions';
 export * from './SessionCard';

@@ -24,8 +24,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLoadContext } from '@/hooks/useLoadContext';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
-import { radius, spacing, themedStyles } from '@/theme';
-import { useHeatColors } from '@/theme/heat';
+import { radius, spacing, themedStyles, useHeatColors } from '@/theme';
 
 import { BodyMap } from './BodyMap';
 import { Hint } from './Hint';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClientGate } from '@/components/coaching';
 import { MonthlyList, NoSessions, SessionCard } from '@/components/history';
 import { IconButton, Loaded, Screen } from '@/components/ui';
 import { useAthlete } from '@/hooks/useRows';
@@ -41,21 +42,23 @@ export function HistoryScreen({ athleteId }: { athleteId: string }): ReactElemen
         )
       }
     >
-      <Loaded query={history}>
-        {(logs) =>
-          logs.length === 0 ? (
-            <NoSessions athleteId={athleteId} />
-          ) : (
-            <MonthlyList
-              entries={logs}
-              rowOf={sessionOf}
-              summarize={(ofMonth) => t('progress.history.sessions', { count: ofMonth.length })}
-              renderEntry={(log) => <SessionCard log={log} />}
-              onEndReached={showOlder}
-            />
-          )
-        }
-      </Loaded>
+      <ClientGate athleteId={athleteId}>
+        <Loaded query={history}>
+          {(logs) =>
+            logs.length === 0 ? (
+              <NoSessions athleteId={athleteId} />
+            ) : (
+              <MonthlyList
+                entries={logs}
+                rowOf={sessionOf}
+                summarize={(ofMonth) => t('progress.history.sessions', { count: ofMonth.length })}
+                renderEntry={(log) => <SessionCard log={log} />}
+                onEndReached={showOlder}
+              />
+            )
+          }
+        </Loaded>
+      </ClientGate>
     </Screen>
   );
 }

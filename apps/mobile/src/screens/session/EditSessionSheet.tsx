@@ -1,0 +1,40 @@
+import type { SessionDetails, SessionLog } from '@rackside/domain/session';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionFactFields, SessionFeelFields, useSessionForm } from '@/components/history';
+import { Button, confirmDiscard, Sheet } from '@/components/ui';
+import { useHistoryEdits } from '@/hooks/useHistoryEdits';
+
+type Props = { log: SessionLog; onClose: () => void };
+
+export function EditSessionSheet({ log: { session, sets }, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const history = useHistoryEdits();
+  const { control, handleSubmit, formState } = useSessionForm(session);
+  const { isDirty } = formState;
+
+  const save = useMutation({
+    mutationFn: (details: SessionDetails) => history.edit(session, details),
+    onSuccess: onClose,
+  });
+  const submit = handleSubmit((details) => save.mutate(details));
+
+  async function dismiss(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('progress.session.edit')}
+      footer={
+        <Button size="lg" label={t('common.save')} busy={save.isPending} onPress={() => submit()} />
+      }
+      onClose={dismiss}
+    >
+      <SessionFactFields control={control} />
+      <SessionFeelFields control={control} sets={sets} />
+    </Sheet>
+  );
+}
