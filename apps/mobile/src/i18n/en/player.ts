@@ -161,14 +161,6 @@ export const player = {
     notSet: 'Not set',
     needed: 'These sets are percentages of your training max. What is it?',
     decline: 'Choose today’s loads myself',
-    noAccess: {
-      title: 'Not your client',
-      message: 'You are no longer linked to this athlete.',
-    },
-    unreachable: {
-      title: 'No connection',
-      message: 'Connect once to bring this client’s training onto this device.',
-    },
   },
   gear: {
     title: 'Bar and plates',
