@@ -1,5 +1,5 @@
 import type { Tracking } from '../exercise';
-import type { SetTarget, TargetKind } from '../routine';
+import { asksTheSame, type SetTarget, type TargetKind } from '../routine';
 import { fromKg, roundTo, type Unit } from '../units';
 
 export type PrintOptions = {
@@ -68,11 +68,6 @@ export function runsOf(sets: readonly SetTarget[]): SetRun[] {
     else runs.push({ count: 1, target });
   }
   return runs;
-}
-
-function asksTheSame(a: SetTarget, b: SetTarget): boolean {
-  const fields = Object.keys({ ...a, ...b }) as (keyof SetTarget)[];
-  return fields.every((field) => (a[field] ?? false) === (b[field] ?? false));
 }
 
 function printRun({ count, target }: SetRun, options: PrintOptions, withCount: boolean): string {

@@ -1,2 +1,4 @@
+export * from './muscleSets';
+export * from './outline';
 export * from './program.validation';
 export * from './programDates';

@@ -1,3 +1,6 @@
 export * from './copyRoutine';
+export * from './overload';
+export * from './prescribe';
 export * from './routine.validation';
 export * from './routineSets';
+export * from './supersets';

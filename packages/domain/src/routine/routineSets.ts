@@ -1,19 +1,18 @@
+import type { Prescription } from './prescribe';
 import type { RoutineItem, SetTarget } from './routine.validation';
-
-type Prescribed = Pick<RoutineItem, 'sets' | 'reps' | 'load' | 'targets'>;
 
 const SECONDS_PER_SET = 45;
 const SECONDS_TO_SET_UP = 120;
 
 /** Turns any routine item, simple or set by set, into its list of sets. */
-export function setsOf({ sets, reps, load, targets }: Prescribed): SetTarget[] {
+export function setsOf({ sets, reps, load, targets }: Prescription): SetTarget[] {
   return targets ?? Array.from({ length: sets }, () => ({ kind: 'working', reps, load }));
 }
 
 export type RoutineSize = { exercises: number; sets: number; minutes: number };
 
 /** `minutes` is an estimate, to the nearest five. */
-export function sizeOf(items: readonly RoutineItem[]): RoutineSize {
+export function sizeOf(items: readonly Omit<RoutineItem, 'id'>[]): RoutineSize {
   const setSeconds = items.flatMap((item) =>
     setsOf(item).map(
       (set) => (set.durationSec ?? SECONDS_PER_SET) + (item.linkedToNext ? 0 : item.restSec),
