@@ -1,3 +1,4 @@
+export * from './givenRoutines';
 export * from './muscleSets';
 export * from './outline';
 export * from './program.validation';

@@ -55,7 +55,7 @@ export const STARTERS: readonly Starter[] = [
       {
         name: 'Squat, Push, Row',
         lifts: [
-          ['goblet-squat', '3x8-12', 90, DOUBLE],
+          ['split-squat', '3x8-12', 90, { ...DOUBLE, ...EACH_SIDE }],
           ['dumbbell-bench-press', '3x8-12', 90, { ...DOUBLE, ...PAIRED }],
           ['dumbbell-row', '3x8-12', 90, { ...DOUBLE, ...EACH_SIDE }],
           ['hammer-curl', '2x10-15', 60, PAIRED],

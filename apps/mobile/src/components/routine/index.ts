@@ -1,0 +1,5 @@
+export * from './describe';
+export * from './RoutineLines';
+export * from './RoutinePickerSheet';
+export * from './WeekDots';
+export * from './WeekTabs';

@@ -1,0 +1,69 @@
+import { groupGivenRoutines, type GivenRoutines } from '@rackside/domain/program';
+import type { Routine } from '@rackside/domain/routine';
+import type { ScheduledWorkout } from '@rackside/domain/schedule';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { confirm, toast } from '@/components/ui';
+import type { Reader } from '@/data/localStore';
+import { routinesOf } from '@/data/repositories/routines';
+import { ALL_TIME, allRows, rowsBetween } from '@/data/repositories/rows';
+
+import { useAccount } from './useAccount';
+import { useRepositories, type Change } from './useRepositories';
+import { useStoredQuery } from './useStoredQuery';
+
+const wholeCalendar = (reader: Reader, athleteId: string): Promise<ScheduledWorkout[]> =>
+  rowsBetween(reader, { table: 'scheduledWorkouts', athleteId }, ALL_TIME);
+
+/** The routines that the user made for themselves, by name. */
+export function useOwnRoutines(): UseQueryResult<Routine[]> {
+  const { userId } = useAccount();
+  return useStoredQuery({
+    athleteId: userId,
+    key: ['ownRoutines'],
+    subjects: ['routines'],
+    read: async (reader) => (await routinesOf(reader, userId)).sort((a, b) => a.name.localeCompare(b.name)),
+  });
+}
+
+/** The routines that came from a coach or a starter program. */
+export function useGivenRoutines(): UseQueryResult<GivenRoutines[]> {
+  const { userId } = useAccount();
+  return useStoredQuery({
+    athleteId: userId,
+    key: ['givenRoutines'],
+    subjects: ['routines', 'scheduledWorkouts'],
+    read: async (reader) =>
+      groupGivenRoutines(
+        await allRows(reader, { table: 'routines', athleteId: userId }),
+        await wholeCalendar(reader, userId),
+      ),
+  });
+}
+
+/** Asks first, then deletes routines with their planned workouts. Resolves with whether it did. */
+export function useDeleteRoutines(ownerId: string): (name: string, routines: Routine[]) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const { commit } = useRepositories();
+
+  return async (name, routines) => {
+    const ids = new Set(routines.map(({ id }) => id));
+    const calendar = await store.read((reader) => wholeCalendar(reader, ownerId));
+    const planned = calendar.filter(({ routineId, status }) => status === 'planned' && ids.has(routineId));
+    const isSure = await confirm({
+      title: t('routines.delete.title', { name }),
+      message: t('routines.delete.message', { count: planned.length }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isSure) return false;
+    await commit([
+      ...planned.map((remove): Change => ({ table: 'scheduledWorkouts', remove })),
+      ...routines.map((remove): Change => ({ table: 'routines', remove })),
+    ]);
+    toast.success(t('routines.delete.done', { name }));
+    return true;
+  };
+}
