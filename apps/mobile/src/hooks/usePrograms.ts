@@ -1,4 +1,11 @@
-import { copyProgram, type Outline, type Program, type ProgramContent } from '@rackside/domain/program';
+import type { Day } from '@rackside/domain/calendar';
+import {
+  copyProgram,
+  type Outline,
+  type Program,
+  type ProgramContent,
+} from '@rackside/domain/program';
+import { assignToSelf } from '@rackside/domain/starters';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { newOutlineChanges, outlineChanges, readOutline } from '@/data/repositories/outlines';
@@ -11,13 +18,16 @@ import { useStoredQuery } from './useStoredQuery';
 import { useUser } from './useUser';
 
 /** One of the coach's programs with its routines. `null` if there is none with this id. */
-export function useOutline(programId: string): UseQueryResult<Outline | null> {
+export function useOutline(programId: string | undefined): UseQueryResult<Outline | null> {
   const coachId = useUser().id;
   return useStoredQuery({
     athleteId: coachId,
     key: ['outline', programId],
     subjects: ['programs', 'routines'],
-    read: async (reader) => (await readOutline(reader, coachId, programId))?.outline ?? null,
+    read: async (reader) => {
+      const stored = programId ? await readOutline(reader, coachId, programId) : null;
+      return stored?.outline ?? null;
+    },
   });
 }
 
@@ -29,6 +39,8 @@ export type ProgramWrites = {
   create: (content: ProgramContent) => Promise<string>;
   /** Gives `null` if the program is gone. */
   edit: (programId: string, change: OutlineEdit) => Promise<Revision | null>;
+  /** Puts a program on the user's own calendar. */
+  follow: (content: ProgramContent, startDate: Day) => Promise<void>;
   duplicate: (program: Program, name: string) => Promise<void>;
   remove: (program: Program) => Promise<void>;
 };
@@ -40,7 +52,8 @@ export function useProgramWrites(): ProgramWrites {
   const { store } = useAccount();
   const { commit } = useRepositories();
   const user = useUser();
-  const read = (programId: string) => store.read((reader) => readOutline(reader, user.id, programId));
+  const read = (programId: string) =>
+    store.read((reader) => readOutline(reader, user.id, programId));
 
   const create: ProgramWrites['create'] = async (content) => {
     const outline = copyProgram(content, user.id, newId);
@@ -55,9 +68,20 @@ export function useProgramWrites(): ProgramWrites {
         const stored = await read(programId);
         if (!stored) return null;
         const after = change(stored.outline);
-        await commit(outlineChanges(stored, after));
+        if (after !== stored.outline) await commit(outlineChanges(stored, after));
         return { before: stored.outline, after };
       }),
+    async follow(content, startDate) {
+      const { routines, workouts } = assignToSelf(
+        content,
+        { athleteId: user.id, startDate },
+        newId,
+      );
+      await commit([
+        ...routines.map((save): Change => ({ table: 'routines', save })),
+        ...workouts.map((save): Change => ({ table: 'scheduledWorkouts', save })),
+      ]);
+    },
     async duplicate(program, name) {
       const stored = await read(program.id);
       if (stored) await create({ ...stored.outline, name });

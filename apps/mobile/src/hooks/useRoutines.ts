@@ -1,5 +1,10 @@
 import { groupGivenRoutines, type GivenRoutines } from '@rackside/domain/program';
-import type { Routine } from '@rackside/domain/routine';
+import {
+  copyRoutine,
+  nameForCopy,
+  type Routine,
+  type RoutineContent,
+} from '@rackside/domain/routine';
 import type { ScheduledWorkout } from '@rackside/domain/schedule';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +13,7 @@ import { confirm, toast } from '@/components/ui';
 import type { Reader } from '@/data/localStore';
 import { routinesOf } from '@/data/repositories/routines';
 import { ALL_TIME, allRows, rowsBetween } from '@/data/repositories/rows';
+import { newId } from '@/services/ids';
 
 import { useAccount } from './useAccount';
 import { useRepositories, type Change } from './useRepositories';
@@ -23,7 +29,8 @@ export function useOwnRoutines(): UseQueryResult<Routine[]> {
     athleteId: userId,
     key: ['ownRoutines'],
     subjects: ['routines'],
-    read: async (reader) => (await routinesOf(reader, userId)).sort((a, b) => a.name.localeCompare(b.name)),
+    read: async (reader) =>
+      (await routinesOf(reader, userId)).sort((a, b) => a.name.localeCompare(b.name)),
   });
 }
 
@@ -42,8 +49,27 @@ export function useGivenRoutines(): UseQueryResult<GivenRoutines[]> {
   });
 }
 
+/** Copies any routine into the user's own, under a name that none of those has. */
+export function useKeepCopy(): (routine: RoutineContent) => Promise<void> {
+  const { t } = useTranslation();
+  const { store, userId } = useAccount();
+  const { routines } = useRepositories();
+
+  return async (routine) => {
+    const own = await store.read((reader) => routinesOf(reader, userId));
+    const name = nameForCopy(
+      routine.name,
+      own.map((each) => each.name),
+    );
+    await routines.save(copyRoutine({ name, items: routine.items }, { ownerId: userId }, newId));
+    toast.success(t('routines.copied', { name }));
+  };
+}
+
 /** Asks first, then deletes routines with their planned workouts. Resolves with whether it did. */
-export function useDeleteRoutines(ownerId: string): (name: string, routines: Routine[]) => Promise<boolean> {
+export function useDeleteRoutines(
+  ownerId: string,
+): (name: string, routines: Routine[]) => Promise<boolean> {
   const { t } = useTranslation();
   const { store } = useAccount();
   const { commit } = useRepositories();
@@ -51,7 +77,9 @@ export function useDeleteRoutines(ownerId: string): (name: string, routines: Rou
   return async (name, routines) => {
     const ids = new Set(routines.map(({ id }) => id));
     const calendar = await store.read((reader) => wholeCalendar(reader, ownerId));
-    const planned = calendar.filter(({ routineId, status }) => status === 'planned' && ids.has(routineId));
+    const planned = calendar.filter(
+      ({ routineId, status }) => status === 'planned' && ids.has(routineId),
+    );
     const isSure = await confirm({
       title: t('routines.delete.title', { name }),
       message: t('routines.delete.message', { count: planned.length }),

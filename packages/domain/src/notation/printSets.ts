@@ -10,8 +10,8 @@ export type PrintOptions = {
   number?: (value: number) => string;
 };
 
-/** Neighbouring sets that ask for the same thing. */
-export type SetRun = { count: number; target: SetTarget };
+/** Neighbouring sets that ask for the same thing. `start` is the index of the first. */
+export type SetRun = { start: number; count: number; target: SetTarget };
 
 const KIND_PREFIX: Record<TargetKind, string> = { warmup: 'warm-up ', working: '', drop: 'drop ' };
 const LOAD_SIGN: Record<Tracking, string> = {
@@ -62,10 +62,10 @@ export function summarizeSets(sets: readonly SetTarget[], options: PrintOptions)
 
 export function runsOf(sets: readonly SetTarget[]): SetRun[] {
   const runs: SetRun[] = [];
-  for (const target of sets) {
+  for (const [start, target] of sets.entries()) {
     const last = runs[runs.length - 1];
     if (last && asksTheSame(last.target, target)) last.count += 1;
-    else runs.push({ count: 1, target });
+    else runs.push({ start, count: 1, target });
   }
   return runs;
 }

@@ -59,7 +59,7 @@ export function copyProgram(source: ProgramContent, coachId: string, newId: NewI
   return fillSlots({ id: newId(), coachId, name, weeks, workouts: [] }, source.workouts, newId);
 }
 
-/** Each slot gets its own copy of its routine, in place of what it held. */
+/** Each slot gets a copy of its routine in place of what it held. The program grows to fit. */
 export function fillSlots(outline: Outline, slots: readonly SlotContent[], newId: NewId): Outline {
   const home = { ownerId: outline.coachId, programId: outline.id };
   const kept = outline.workouts.filter((workout) => !workoutAt({ workouts: slots }, workout));
@@ -69,7 +69,8 @@ export function fillSlots(outline: Outline, slots: readonly SlotContent[], newId
     dayIndex,
     routine: copyRoutine(routine, home, newId),
   }));
-  return { ...outline, workouts: [...kept, ...added] };
+  const weeks = Math.max(outline.weeks, ...slots.map(({ week }) => week));
+  return { ...outline, weeks, workouts: [...kept, ...added] };
 }
 
 export function clearSlot(outline: Outline, slot: Slot): Outline {
@@ -78,8 +79,13 @@ export function clearSlot(outline: Outline, slot: Slot): Outline {
 
 /** Moving onto a day that holds a workout swaps the two. */
 export function moveWorkout(outline: Outline, from: Slot, to: Slot): Outline {
+  if (!workoutAt(outline, from) || isSameSlot(from, to)) return outline;
   const workouts = outline.workouts.map((workout) => {
-    const { week, dayIndex } = isSameSlot(workout, from) ? to : isSameSlot(workout, to) ? from : workout;
+    const { week, dayIndex } = isSameSlot(workout, from)
+      ? to
+      : isSameSlot(workout, to)
+        ? from
+        : workout;
     return { ...workout, week, dayIndex };
   });
   return { ...outline, workouts };
@@ -87,6 +93,7 @@ export function moveWorkout(outline: Outline, from: Slot, to: Slot): Outline {
 
 /** Later weeks move up. Removing the only week leaves an empty one. */
 export function removeWeek(outline: Outline, week: number): Outline {
+  if (week > outline.weeks) return outline;
   const workouts = outline.workouts
     .filter((workout) => workout.week !== week)
     .map((workout) => (workout.week > week ? { ...workout, week: workout.week - 1 } : workout));
@@ -100,7 +107,7 @@ export type WeekCopy = {
   trackingOf: (exerciseId: string) => Tracking;
 };
 
-/** Each following week becomes the week before it plus the step. The program grows if it has to. */
+/** Each following week becomes the week before it plus the step. */
 export function copyWeekForward(outline: Outline, copy: WeekCopy, newId: NewId): Outline {
   const { week, throughWeek, step, trackingOf } = copy;
   const slots = weekNumbers(throughWeek - week).flatMap((times) =>
@@ -112,6 +119,5 @@ export function copyWeekForward(outline: Outline, copy: WeekCopy, newId: NewId):
     }),
   );
   const workouts = outline.workouts.filter((each) => each.week <= week || each.week > throughWeek);
-  const weeks = Math.max(outline.weeks, throughWeek);
-  return fillSlots({ ...outline, weeks, workouts }, slots, newId);
+  return fillSlots({ ...outline, workouts }, slots, newId);
 }

@@ -28,8 +28,9 @@ export function copyRoutine(source: RoutineContent, home: RoutineHome, newId: Ne
   };
 }
 
-/** `Push (2)`, or the first such name that is not taken. */
+/** The first of `Push`, `Push (2)`, `Push (3)` and so on that is not taken. */
 export function nameForCopy(name: string, taken: readonly string[]): string {
+  if (!taken.includes(name)) return name;
   const stem = name.replace(/ \(\d+\)$/, '');
   for (let copy = 2; ; copy += 1) {
     const suffix = ` (${copy})`;

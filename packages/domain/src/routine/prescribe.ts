@@ -29,14 +29,17 @@ export function prescribe(sets: readonly SetTarget[]): Prescription {
 }
 
 /** 100 kg shows as 220.5 lb. Read back unchanged, that has to be 100 kg again, not 100.017. */
+export function keepStoredKg(typedKg: number, storedKgs: readonly number[], unit: Unit): number {
+  return storedKgs.find((kg) => toKg(fromKg(kg, unit), unit) === typedKg) ?? typedKg;
+}
+
 export function keepStoredLoads(
   typed: readonly SetTarget[],
   stored: readonly SetTarget[],
   unit: Unit,
 ): SetTarget[] {
-  const storedLoads = stored.flatMap(({ load }) => load ?? []);
-  return typed.map((set) => {
-    const load = storedLoads.find((kg) => toKg(fromKg(kg, unit), unit) === set.load);
-    return load === undefined ? set : { ...set, load };
-  });
+  const storedKgs = stored.flatMap(({ load }) => load ?? []);
+  return typed.map((set) =>
+    set.load ? { ...set, load: keepStoredKg(set.load, storedKgs, unit) } : set,
+  );
 }

@@ -43,7 +43,12 @@ describe('overloadItem', () => {
     ['3x5 @ 100', 'weight', { load: 2.5 }, '3×5 @ 105 kg'],
     ['3x5 @ 226.25', 'weight', { load: 5, unit: 'lb' }, '3×5 @ 236.25 lb'],
     ['3x8-12 @ 70%', 'weight', { percent: 2.5, reps: -1 }, '3×6-10 @ 75%'],
-    ['wu 5 @ 40%, 5 @ 70%, 5 @ -10%', 'weight', { percent: 5 }, 'warm-up 5 @ 40%, 5 @ 80%, 5 @ -10%'],
+    [
+      'wu 5 @ 40%, 5 @ 70%, 5 @ -10%',
+      'weight',
+      { percent: 5 },
+      'warm-up 5 @ 40%, 5 @ 80%, 5 @ -10%',
+    ],
     ['3x8', 'weight', { load: 5 }, '3×8'],
     ['3x8 @ 20', 'assisted', { load: 2.5 }, '3×8 @ -15 kg'],
     ['3x30s', 'timed', { reps: 1 }, '3×30 s'],
@@ -64,7 +69,9 @@ describe('supersets', () => {
   const items = [...'abcdef'].map((id) => ({ id, linkedToNext: 'ade'.includes(id) }));
   const labelsInOrder = (order: string) => {
     const after = [...order].map((id) => items.find((item) => item.id === id)!);
-    return supersetLabels(relink(items, after)).map((label) => label ?? '-').join(' ');
+    return supersetLabels(relink(items, after))
+      .map((label) => label ?? '-')
+      .join(' ');
   };
 
   it.each([
@@ -78,5 +85,6 @@ describe('supersets', () => {
 
 it('names a copy with the first free number, within the length of a name', () => {
   expect(nameForCopy('Push (2)', ['Push', 'Push (2)'])).toBe('Push (3)');
-  expect(nameForCopy('x'.repeat(100), [])).toHaveLength(100);
+  const longest = 'x'.repeat(100);
+  expect(nameForCopy(longest, [longest])).toBe(`${'x'.repeat(96)} (2)`);
 });

@@ -4,7 +4,10 @@ const LINEAR = { progress: 'linear' } as const;
 const DOUBLE = { progress: 'double' } as const;
 const PAIRED = { superset: true } as const;
 const EACH_SIDE = { notes: 'Do each side in turn.' };
-const START_LIGHT = { ...LINEAR, notes: 'The first time, pick a load that you could lift ten times.' };
+const START_LIGHT = {
+  ...LINEAR,
+  notes: 'The first time, pick a load that you could lift ten times.',
+};
 
 const WAVE = [
   '4x6 @ 70%, 6+ @ 70%',
@@ -18,7 +21,9 @@ const wave = (slug: string): StarterLift => [slug, WAVE, 180];
 export const STARTERS: readonly Starter[] = [
   {
     name: 'First Barbell',
-    summary: 'Learn five barbell lifts in two alternating workouts, and add weight each time you make your reps.',
+    summary:
+      'Learn five barbell lifts in two alternating workouts, and add weight each time you make your reps.',
+    cover: 'back-squat',
     level: 'beginner',
     needs: 'gym',
     weeks: 8,
@@ -46,7 +51,9 @@ export const STARTERS: readonly Starter[] = [
   },
   {
     name: 'Two Dumbbells',
-    summary: 'The whole body in about forty minutes, in supersets. A pair of dumbbells and a bench are enough.',
+    summary:
+      'The whole body in about forty minutes, in supersets. A pair of dumbbells and a bench are enough.',
+    cover: 'dumbbell-shoulder-press',
     level: 'beginner',
     needs: 'dumbbells',
     weeks: 6,
@@ -76,7 +83,9 @@ export const STARTERS: readonly Starter[] = [
   },
   {
     name: 'Own Your Weight',
-    summary: 'Push, pull and squat with no weights. The last set of each main lift shows how far you have come.',
+    summary:
+      'Push, pull and squat with no weights. The last set of each main lift shows how far you have come.',
+    cover: 'push-up',
     level: 'beginner',
     needs: 'bar',
     weeks: 6,
@@ -95,7 +104,12 @@ export const STARTERS: readonly Starter[] = [
       {
         name: 'Pull and Hinge',
         lifts: [
-          ['chin-up', '3x3, 3+', 120, { notes: 'No chin-up yet? Jump to the top and lower slowly.' }],
+          [
+            'chin-up',
+            '3x3, 3+',
+            120,
+            { notes: 'No chin-up yet? Jump to the top and lower slowly.' },
+          ],
           ['glute-bridge', '3x15, 15+', 60],
           ['bench-dip', '3x8-12', 90],
           ['lying-leg-raise', '2x10-15', 60, PAIRED],
@@ -106,7 +120,9 @@ export const STARTERS: readonly Starter[] = [
   },
   {
     name: 'Upper and Lower',
-    summary: 'Work up to one hard set by feel, back off for volume, then build muscle in rep ranges.',
+    summary:
+      'Work up to one hard set by feel, back off for volume, then build muscle in rep ranges.',
+    cover: 'bench-press',
     level: 'intermediate',
     needs: 'gym',
     weeks: 8,
@@ -153,7 +169,9 @@ export const STARTERS: readonly Starter[] = [
   },
   {
     name: 'Six-Four-Two Wave',
-    summary: 'Three weeks that climb in percentages of your training maxes, then a light one. One main lift a day.',
+    summary:
+      'Three weeks that climb in percentages of your training maxes, then a light one. One main lift a day.',
+    cover: 'deadlift',
     level: 'intermediate',
     needs: 'gym',
     weeks: 4,
@@ -161,7 +179,11 @@ export const STARTERS: readonly Starter[] = [
     routines: [
       {
         name: 'Squat Day',
-        lifts: [wave('back-squat'), ['lying-leg-curl', '3x8-12', 75, DOUBLE], ['ab-wheel', '3x8-12', 60]],
+        lifts: [
+          wave('back-squat'),
+          ['lying-leg-curl', '3x8-12', 75, DOUBLE],
+          ['ab-wheel', '3x8-12', 60],
+        ],
       },
       {
         name: 'Bench Day',
@@ -181,13 +203,19 @@ export const STARTERS: readonly Starter[] = [
       },
       {
         name: 'Press Day',
-        lifts: [wave('overhead-press'), ['chin-up', '4x5-8', 120, DOUBLE], ['reverse-fly', '3x12-15', 60]],
+        lifts: [
+          wave('overhead-press'),
+          ['chin-up', '4x5-8', 120, DOUBLE],
+          ['reverse-fly', '3x12-15', 60],
+        ],
       },
     ],
   },
   {
     name: 'Muscle Rotation',
-    summary: 'Push, pull and leg days take turns over five days a week. Fill the rep range, then add weight.',
+    summary:
+      'Push, pull and leg days take turns over five days a week. Fill the rep range, then add weight.',
+    cover: 'lat-pulldown',
     level: 'intermediate',
     needs: 'gym',
     weeks: 6,

@@ -17,11 +17,18 @@ import type { Unit } from '../units';
 type LiftOptions = { progress?: Progression['kind']; superset?: true; notes?: string };
 
 /** `sets` is in the quick-entry notation: one text for every week, or a list that weeks cycle through. */
-export type StarterLift = [slug: string, sets: string | string[], restSec: number, options?: LiftOptions];
+export type StarterLift = [
+  slug: string,
+  sets: string | string[],
+  restSec: number,
+  options?: LiftOptions,
+];
 
 export type Starter = {
   name: string;
   summary: string;
+  /** The slug of the template whose picture stands for it. */
+  cover: string;
   level: 'beginner' | 'intermediate';
   needs: 'gym' | 'dumbbells' | 'bar';
   weeks: number;
@@ -32,13 +39,26 @@ export type Starter = {
 
 const inTurn = <T>(list: readonly T[], turn: number): T => list[turn % list.length]!;
 
-function itemOf(lift: StarterLift, order: number, week: number, unit: Unit): Omit<RoutineItem, 'id'> {
+function itemOf(
+  lift: StarterLift,
+  order: number,
+  week: number,
+  unit: Unit,
+): Omit<RoutineItem, 'id'> {
   const [slug, weeklySets, restSec, { progress, superset = false, notes = '' } = {}] = lift;
   const { id: exerciseId, tracking } = templateBySlug(slug);
   const { sets, problem } = parseSets(inTurn([weeklySets].flat(), week - 1), { unit, tracking });
   if (problem) throw new Error(`${slug}: ${problem.message}`);
   const progression = progress ? defaultProgression(progress, unit) : null;
-  return { exerciseId, order, ...prescribe(sets), restSec, notes, linkedToNext: superset, progression };
+  return {
+    exerciseId,
+    order,
+    ...prescribe(sets),
+    restSec,
+    notes,
+    linkedToNext: superset,
+    progression,
+  };
 }
 
 /** Writes a starter out week by week, with progression steps that suit the unit's plates. */

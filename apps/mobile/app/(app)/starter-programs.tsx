@@ -1,0 +1,1 @@
+export { StarterProgramsScreen as default } from '@/screens/starter-programs/StarterProgramsScreen';

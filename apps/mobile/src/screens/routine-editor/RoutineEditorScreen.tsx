@@ -1,0 +1,87 @@
+import type { Routine } from '@rackside/domain/routine';
+import {
+  dayField,
+  dayIndexField,
+  idField,
+  typedNumber,
+  weekField,
+} from '@rackside/domain/validation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, EmptyState, ErrorState, goBack, LoadingState, Screen } from '@/components/ui';
+import { useExercises } from '@/hooks/useExercises';
+import { useFollowClient } from '@/hooks/useFollowClient';
+import { useRow } from '@/hooks/useRows';
+import { useUser } from '@/hooks/useUser';
+
+import { RoutineEditor } from './RoutineEditor';
+
+const slotParams = z.object({
+  programId: idField,
+  week: typedNumber(weekField),
+  dayIndex: typedNumber(dayIndexField),
+});
+
+export type RoutineEditorParams = { id: string } & Partial<
+  Record<'athleteId' | 'date' | keyof typeof slotParams.shape, string>
+>;
+
+const OBSTACLE_ICONS = {
+  gone: 'trash-outline',
+  locked: 'lock-closed-outline',
+  unreachable: 'cloud-offline-outline',
+} as const;
+
+export function RoutineEditorScreen({
+  id,
+  athleteId,
+  date,
+  ...slot
+}: RoutineEditorParams): ReactElement {
+  const { t } = useTranslation();
+  const userId = useUser().id;
+  const ownerId = athleteId ?? userId;
+  const isNew = id === 'new';
+  const access = useFollowClient(ownerId);
+  const query = useRow('routines', ownerId, isNew ? null : id);
+  const isLoading = useExercises(ownerId).isLoading || query.isPending || access === 'loading';
+
+  // The editor keeps the routine that it opened, so that a delete from elsewhere loses no typing.
+  const [opened, setOpened] = useState<Routine | null>(null);
+  if (!opened && query.data?.deletedAt === null) setOpened(query.data);
+
+  function obstacle(): keyof typeof OBSTACLE_ICONS | null {
+    const isSomeoneElses = opened !== null && ownerId !== userId && opened.assignedBy !== userId;
+    if (access === 'noAccess' || isSomeoneElses) return 'locked';
+    if (access === 'unreachable') return 'unreachable';
+    return isNew || opened ? null : 'gone';
+  }
+
+  const reason = obstacle();
+  if (!isLoading && !reason) {
+    const place = isNew && {
+      date: dayField.safeParse(date).data,
+      slot: slotParams.safeParse(slot).data,
+    };
+    return <RoutineEditor stored={opened} destination={{ ownerId, ...place }} />;
+  }
+  return (
+    <Screen back title={t(isNew ? 'routines.new' : 'routines.editor.editTitle')}>
+      {query.error ? (
+        <ErrorState message={query.error.message} onRetry={query.refetch} />
+      ) : isLoading || !reason ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon={OBSTACLE_ICONS[reason]}
+          title={t(`routines.editor.${reason}.title`)}
+          message={t(`routines.editor.${reason}.message`)}
+        >
+          <Button variant="secondary" label={t('common.back')} onPress={goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
