@@ -1,6 +1,6 @@
 import { exerciseFormSchema } from './exercise.validation';
 import { imagePath } from './images';
-import { stepsOf } from './steps';
+import { instructionSteps } from './steps';
 
 const blank = {
   name: ' ',
@@ -42,9 +42,9 @@ describe('exerciseFormSchema', () => {
   });
 });
 
-describe('stepsOf', () => {
+describe('instructionSteps', () => {
   it('drops blank lines and list markers, but not a leading quantity', () => {
-    expect(stepsOf('1. Brace\r\n\n - Push \n2.5 kg jumps are plenty')).toEqual([
+    expect(instructionSteps('1. Brace\r\n\n - Push \n2.5 kg jumps are plenty')).toEqual([
       'Brace',
       'Push',
       '2.5 kg jumps are plenty',

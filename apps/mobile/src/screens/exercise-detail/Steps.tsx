@@ -1,4 +1,4 @@
-import { stepsOf } from '@rackside/domain/exercise';
+import { instructionSteps } from '@rackside/domain/exercise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,7 @@ import { Card, Row, Section, Text } from '@/components/ui';
 
 export function Steps({ instructions }: { instructions: string }): ReactElement | null {
   const { t } = useTranslation();
-  const steps = stepsOf(instructions);
+  const steps = instructionSteps(instructions);
   if (steps.length === 0) return null;
   return (
     <Section title={t('library.detail.steps')}>
