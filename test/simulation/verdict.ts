@@ -4,15 +4,10 @@ import { confirmChanges } from '@/data/confirmed/pulls';
 import { athleteKey } from '@/data/format';
 import { createLocalStore } from '@/data/localStore';
 import { readOutbox } from '@/data/outbox/outbox';
+import { TABLE_NAMES } from '@/data/tableRules';
 import { soleKeyValue } from '@/services/keyValue/soleKeyValue';
 
-import {
-  everythingAbout,
-  FakeDisk,
-  inIdOrder,
-  TABLE_NAMES,
-  type TestPhone,
-} from '../../apps/mobile/test';
+import { everythingAbout, FakeDisk, inIdOrder, type TestPhone } from '../../apps/mobile/test';
 import type { Actor, World } from './world';
 
 /** The server's own rows, with what a store derives when it is given them all at once. */

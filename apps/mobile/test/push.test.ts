@@ -112,6 +112,19 @@ describe('a failing server', () => {
     expect(await phone.queue()).toEqual({ pending: [], failed: [], rejections: [] });
   });
 
+  it('gets the rest once a failed item is discarded with its dependents', async () => {
+    await logSession(2);
+    await phone.repositories.bodyWeights.save(weighInDraft(phone, '2027-03-08', 80));
+    await gym.clock.advance(30 * MINUTE);
+    gym.server.trouble = {};
+    await phone.account.sync.discard((await phone.queue()).failed[0]!.id);
+    await phone.account.sync.retry();
+
+    expect(gym.server.records.all('sessions')).toEqual([]);
+    expect(gym.server.records.all('bodyWeights')).toHaveLength(1);
+    expect(await phone.queue()).toEqual({ pending: [], failed: [], rejections: [] });
+  });
+
   it('stops a call that needs everything sent first', async () => {
     await logSession(0);
     await expect(phone.account.sync.flush()).rejects.toMatchObject({ status: 503 });

@@ -4,6 +4,8 @@ import { TABLES, type Rows, type TableName } from '@rackside/domain/sync';
 export type RowTable = Exclude<TableName, 'setLogs'>;
 export type AnyRow = Rows[TableName];
 
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
 /** What makes two of an athlete's rows the same row. */
 export function identityOf(table: TableName, row: AnyRow): string {
   return TABLES[table].keyOf?.(row as never) ?? row.id;

@@ -1,5 +1,7 @@
 import type { Session } from '@rackside/domain/session';
-import { TABLES, type TableName } from '@rackside/domain/sync';
+import type { TableName } from '@rackside/domain/sync';
+
+import { TABLE_NAMES } from './tableRules';
 
 /** Names something that a write can change and a query can depend on. */
 export type Topic = string;
@@ -14,7 +16,7 @@ export function topicOf(athleteId: string, subject: Subject): Topic {
 }
 
 export function everyTopicOf(athleteId: string): Topic[] {
-  const subjects: Subject[] = [...(Object.keys(TABLES) as TableName[]), 'history', 'firstPull'];
+  const subjects: Subject[] = [...TABLE_NAMES, 'history', 'firstPull'];
   return subjects.map((subject) => topicOf(athleteId, subject));
 }
 

@@ -2,7 +2,7 @@ import type { RealtimeEvent } from '@rackside/domain/sync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalStore } from '@/data/localStore';
-import { discardRejection, queueAgain } from '@/data/outbox/outcomes';
+import { discardItem, queueAgain } from '@/data/outbox/outcomes';
 import { OUTBOX_TOPIC, topicOf } from '@/data/topics';
 import { ApiError, unreachable, type ApiClient } from '@/services/api';
 import type { Connectivity } from '@/services/connectivity';
@@ -175,7 +175,7 @@ export function startSync({ store, api, connectivity, clock, onFailure }: Option
       await store.write((writer) => queueAgain(writer, (item) => item.state === 'failed'));
       await flush();
     },
-    discard: (itemId) => store.write((writer) => discardRejection(writer, itemId)).catch(report),
+    discard: (itemId) => store.write((writer) => discardItem(writer, itemId)).catch(report),
     follow(athleteId) {
       followed.push(athleteId);
       // The coach's own pull goes first, so that a client is never held without their link.

@@ -1,12 +1,10 @@
-import { TABLES, type TableName } from '@rackside/domain/sync';
+import type { TableName } from '@rackside/domain/sync';
 
 import type { Reader } from '@/data/localStore';
 import { trackRecords, trainedExercises } from '@/data/repositories/performances';
 import { allRows, findRow } from '@/data/repositories/rows';
 import { activeSessionLog, loggedRows, sessionsOf } from '@/data/repositories/sessions';
-import type { AnyRow } from '@/data/tableRules';
-
-export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+import { TABLE_NAMES, type AnyRow } from '@/data/tableRules';
 
 export function inIdOrder<Row extends { id: string }>(rows: readonly Row[]): Row[] {
   return [...rows].sort((a, b) => a.id.localeCompare(b.id));

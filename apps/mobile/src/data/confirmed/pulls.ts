@@ -1,9 +1,9 @@
-import type { Changes, TableName } from '@rackside/domain/sync';
+import type { Changes, Rows } from '@rackside/domain/sync';
 
 import { athleteKey } from '../format';
 import type { Reader, Writer } from '../localStore';
 import { editOutbox } from '../outbox/outbox';
-import type { RowTable } from '../tableRules';
+import { TABLE_NAMES, type RowTable } from '../tableRules';
 import { everyTopicOf, topicOf } from '../topics';
 import { confirmRow } from './rows';
 import { confirmSessions } from './sessions';
@@ -34,15 +34,14 @@ export async function confirmChanges(
   athleteId: string,
   changes: Changes,
 ): Promise<void> {
-  const { sessions = [], setLogs = [], ...others } = changes;
-  for (const table of Object.keys(others) as RowTable[]) {
-    for (const row of changes[table] ?? []) await confirmRow(writer, { table, athleteId }, row);
+  // By our own list of tables, since a newer server may send more.
+  for (const table of TABLE_NAMES) {
+    const rows = changes[table] ?? [];
+    if (rows.length > 0) writer.touch(topicOf(athleteId, table));
+    if (table === 'sessions' || table === 'setLogs') continue;
+    for (const row of rows) await confirmRow(writer, { table, athleteId }, row as Rows[RowTable]);
   }
-  await confirmSessions(writer, athleteId, { sessions, setLogs });
-
-  for (const table of Object.keys(changes) as TableName[]) {
-    if (changes[table]?.length) writer.touch(topicOf(athleteId, table));
-  }
+  await confirmSessions(writer, athleteId, changes);
 }
 
 /** Removes a former client from a coach's device, with the edits that can no longer be sent. */

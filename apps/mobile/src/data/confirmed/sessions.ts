@@ -1,5 +1,6 @@
 import { groupBy } from '@rackside/domain/analytics';
-import { countingSets, type Session, type SessionLog, type SetLog } from '@rackside/domain/session';
+import { countingSets, type Session, type SessionLog } from '@rackside/domain/session';
+import type { Changes } from '@rackside/domain/sync';
 
 import { athleteKey } from '../format';
 import type { Reader, Writer } from '../localStore';
@@ -36,11 +37,11 @@ export async function confirmedLog(reader: Reader, session: Session): Promise<Se
 export async function confirmSessions(
   writer: Writer,
   athleteId: string,
-  pulled: { sessions: Session[]; setLogs: SetLog[] },
+  pulled: Changes,
 ): Promise<void> {
   const shelf = { table: 'sessions', athleteId } as const;
-  const sessions = new Map(pulled.sessions.map((session) => [session.id, session]));
-  const setsBySession = groupBy(pulled.setLogs, (set) => set.sessionId);
+  const sessions = new Map(pulled.sessions?.map((session) => [session.id, session]));
+  const setsBySession = groupBy(pulled.setLogs ?? [], (set) => set.sessionId);
   const before: SessionLog[] = [];
   const after: SessionLog[] = [];
 

@@ -86,8 +86,14 @@ export function queueAgain(writer: Writer, isChosen: (item: OutboxItem) => boole
   );
 }
 
-/** Gives up a rejected item and what depends on it, so that the server's rows show again. */
-export async function discardRejection(writer: Writer, itemId: string): Promise<void> {
+/** Gives up a failed or rejected item and what depends on it. The server's rows show again. */
+export async function discardItem(writer: Writer, itemId: string): Promise<void> {
+  // A failed item has dependents only once it counts as rejected.
+  await editOutbox(writer, (items) =>
+    items.map((item) =>
+      item.id === itemId && item.state === 'failed' ? { ...item, state: 'rejected' } : item,
+    ),
+  );
   const { rejections } = queueOf(await readOutbox(writer));
   const rejection = rejections.find(({ item }) => item.id === itemId);
   if (rejection) await dropItems(writer, [rejection.item, ...rejection.dependents]);
