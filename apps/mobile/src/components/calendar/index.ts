@@ -1,1 +1,3 @@
 export * from './DayPicker';
+export * from './entryText';
+export * from './TrainingCalendar';
