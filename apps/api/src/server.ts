@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import { readEnv } from './config/env';
+import { readSettings } from './config/settings';
 import { serve } from './serve';
 
 const WEB_EXPORT = join(__dirname, '../../mobile/dist');
@@ -13,7 +14,7 @@ function fail(error: NodeJS.ErrnoException): never {
 }
 
 async function main(): Promise<void> {
-  const server = await serve(readEnv(process.env), { webRoot: WEB_EXPORT });
+  const server = await serve(readEnv(readSettings()), { webRoot: WEB_EXPORT });
   const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(`Rackside is listening on ${server.url}`);
 

@@ -1,4 +1,5 @@
 import type { App, Context } from '../context';
+import { accountRoutes } from './account/account.routes';
 import { assignmentRoutes } from './assignments/assignments.routes';
 import { authRoutes } from './auth/auth.routes';
 import { feedRoutes } from './feed/feed.routes';
@@ -11,6 +12,7 @@ import { shareRoutes } from './shares/shares.routes';
 import { syncRoutes } from './sync/sync.routes';
 
 export const ROUTE_MODULES: ((app: App, context: Context) => void)[] = [
+  accountRoutes,
   assignmentRoutes,
   authRoutes,
   feedRoutes,

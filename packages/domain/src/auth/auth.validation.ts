@@ -9,8 +9,7 @@ export const SIGN_IN_CODE_MINUTES = 10;
 export const DELETION_WORD = 'DELETE';
 
 const MAX_EMAIL_LENGTH = 254;
-// bcrypt ignores everything after this many bytes, so a longer password is refused, not cut.
-const MAX_PASSWORD_BYTES = 72;
+const MAX_PASSWORD_LENGTH = 1024;
 
 const EMAIL_ERROR = { error: 'Enter a valid e-mail address' };
 const PASSWORD_ERROR = { error: 'Enter your password' };
@@ -23,19 +22,10 @@ const emailField = z
   .max(MAX_EMAIL_LENGTH, { ...EMAIL_ERROR, abort: true })
   .check(z.email(EMAIL_ERROR));
 
-const UTF8_WIDENS_AT = [0, 0x80, 0x800, 0x10000];
-
-function utf8Length(text: string): number {
-  return [...text].reduce((bytes, character) => {
-    const codePoint = character.codePointAt(0) ?? 0;
-    return bytes + UTF8_WIDENS_AT.filter((start) => codePoint >= start).length;
-  }, 0);
-}
-
 const passwordText = z
   .string(PASSWORD_ERROR)
-  .refine((password) => utf8Length(password) <= MAX_PASSWORD_BYTES, {
-    error: `That password is too long. Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji.`,
+  .max(MAX_PASSWORD_LENGTH, {
+    error: `A password can have at most ${MAX_PASSWORD_LENGTH} characters`,
   });
 
 const passwordField = passwordText.min(1, PASSWORD_ERROR);

@@ -4,7 +4,9 @@ import { accounts } from './accounts';
 import { coaching } from './coaching';
 import { images } from './images';
 import { planning } from './planning';
+import { rateLimits } from './rateLimits';
 import { routineShares } from './routineShares';
+import { signInCodes } from './signInCodes';
 import { training } from './training';
 
 /** In the order they run, by the name each is recorded under. Listed here so a bundle holds them. */
@@ -15,4 +17,6 @@ export const MIGRATIONS: Record<string, (db: Knex) => Promise<void>> = {
   coaching,
   images,
   routineShares,
+  signInCodes,
+  rateLimits,
 };

@@ -11,7 +11,7 @@ export async function insertUser(tx: Queryable, user: User, passwordHash: string
   await tx.query('insert into passwords (user_id, hash) values ($1, $2)', [user.id, passwordHash]);
 }
 
-type Login = { userId: string; passwordHash: string };
+export type Login = { userId: string; passwordHash: string };
 
 export async function findLogin(db: Queryable, email: string): Promise<Login | undefined> {
   const [login] = await db.query<Login>(
@@ -24,12 +24,24 @@ export async function findLogin(db: Queryable, email: string): Promise<Login | u
 
 type Token = Pick<Caller, 'id' | 'tokenHash' | 'expiresAt'>;
 
-export async function insertToken(db: Queryable, token: Token, now: Date): Promise<void> {
-  await db.query(
-    `with expired as (delete from auth_tokens where user_id = $2 and expires_at <= $4)
-     insert into auth_tokens (hash, user_id, expires_at) values ($1, $2, $3)`,
-    [token.tokenHash, token.id, token.expiresAt, now],
+type NewToken = Omit<Token, 'id'> & { mayResetPasswordUntil: Date | null };
+
+/** Gives `false` if the password has changed, or the account has gone, since `login` was read. */
+export async function insertToken(
+  db: Queryable,
+  login: Login,
+  token: NewToken,
+  now: Date,
+): Promise<boolean> {
+  const { tokenHash, expiresAt, mayResetPasswordUntil } = token;
+  const inserted = await db.query(
+    `with expired as (delete from auth_tokens where user_id = $1 and expires_at <= $6)
+     insert into auth_tokens (user_id, hash, expires_at, may_reset_password_until)
+     select user_id, $3, $4, $5 from passwords where user_id = $1 and hash = $2 for share
+     returning 1`,
+    [login.userId, login.passwordHash, tokenHash, expiresAt, mayResetPasswordUntil, now],
   );
+  return inserted.length > 0;
 }
 
 export async function findCaller(db: Queryable, tokenHash: string): Promise<Caller | undefined> {

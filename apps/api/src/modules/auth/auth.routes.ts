@@ -1,7 +1,14 @@
-import { signInSchema, signUpSchema } from '@rackside/domain/auth';
+import {
+  codeRequestSchema,
+  codeVerifySchema,
+  signInSchema,
+  signUpSchema,
+} from '@rackside/domain/auth';
 
 import type { App, Context } from '../../context';
+import { countAttempt, limitGuesses } from '../limits/limits.service';
 import { signIn, signOut, signUp } from './auth.service';
+import { sendCode, signInByCode } from './codes.service';
 
 export function authRoutes(app: App, context: Context): void {
   const config = { public: true };
@@ -10,8 +17,26 @@ export function authRoutes(app: App, context: Context): void {
     signUp(context, body),
   );
 
-  app.post('/auth/signin', { config, schema: { body: signInSchema } }, ({ body }) =>
-    signIn(context, body),
+  app.post('/auth/signin', { config, schema: { body: signInSchema } }, ({ body, ip }) =>
+    limitGuesses(context, { kind: 'password', account: body.email, ip }, () =>
+      signIn(context, body),
+    ),
+  );
+
+  app.post(
+    '/auth/code',
+    { config, schema: { body: codeRequestSchema } },
+    async ({ body, ip, log }, reply) => {
+      await countAttempt(context, { kind: 'codeRequest', account: body.email, ip });
+      await sendCode(context, body.email, log);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post('/auth/code/verify', { config, schema: { body: codeVerifySchema } }, ({ body, ip }) =>
+    limitGuesses(context, { kind: 'code', account: body.email, ip }, () =>
+      signInByCode(context, body),
+    ),
   );
 
   app.post('/auth/signout', async ({ user }, reply) => {

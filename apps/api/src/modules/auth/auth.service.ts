@@ -18,14 +18,23 @@ const TOKEN_BYTES = 32;
 const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 const expiryFrom = (now: Date): string => new Date(now.getTime() + TOKEN_LIFE_MS).toISOString();
 
-export async function issueToken(context: Context, userId: string): Promise<AuthResponse> {
-  const { database, clock } = context;
-  const user = await findRow(database, 'users', userId);
-  if (!user) throw new HttpError(400, 'This account no longer exists');
+const wrongLogin = (): HttpError => new HttpError(400, 'The e-mail address or password is wrong');
+export const signedOut = (): HttpError => new HttpError(401, 'Sign in to continue');
 
+export async function issueToken(
+  { database, clock }: Context,
+  login: repository.Login,
+  mayResetPasswordUntil: Date | null = null,
+): Promise<AuthResponse> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  const stored = { id: userId, tokenHash: hashOf(token), expiresAt: expiryFrom(clock()) };
-  await repository.insertToken(database, stored, clock());
+  const stored = {
+    tokenHash: hashOf(token),
+    expiresAt: expiryFrom(clock()),
+    mayResetPasswordUntil,
+  };
+  const isIssued = await repository.insertToken(database, login, stored, clock());
+  const user = isIssued && (await findRow(database, 'users', login.userId));
+  if (!user) throw wrongLogin();
   return { token, user };
 }
 
@@ -54,14 +63,14 @@ export async function signUp(context: Context, request: SignUpRequest): Promise<
     if (taken !== 'users_email_key') throw error;
     throw new HttpError(400, 'An account with this e-mail address already exists');
   }
-  return issueToken(context, user.id);
+  return issueToken(context, { userId: user.id, passwordHash });
 }
 
 export async function signIn(context: Context, request: SignInRequest): Promise<AuthResponse> {
   const login = await repository.findLogin(context.database, request.email);
   const isRight = await context.passwords.verify(request.password, login?.passwordHash);
-  if (!login || !isRight) throw new HttpError(400, 'The e-mail address or password is wrong');
-  return issueToken(context, login.userId);
+  if (!login || !isRight) throw wrongLogin();
+  return issueToken(context, login);
 }
 
 export function signOut({ database }: Context, caller: Caller): Promise<void> {
@@ -73,7 +82,7 @@ export async function identify(context: Context, token: string | undefined): Pro
   const caller = token && (await repository.findCaller(context.database, hashOf(token)));
   const now = context.clock();
   const lifeLeft = caller ? Date.parse(caller.expiresAt) - now.getTime() : 0;
-  if (!caller || lifeLeft <= 0) throw new HttpError(401, 'Sign in to continue');
+  if (!caller || lifeLeft <= 0) throw signedOut();
   if (lifeLeft > TOKEN_LIFE_MS - DAY_MS) return caller;
 
   const extended = { ...caller, expiresAt: expiryFrom(now) };
