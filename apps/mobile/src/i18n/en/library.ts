@@ -47,6 +47,7 @@ export const library = {
     },
     steps: 'How to do it',
     muscles: 'Muscles worked',
+    bodyMap: 'The front and back of the body, with the muscles worked marked',
     primary: 'Primary',
     secondary: 'Secondary',
     alternatives: 'Alternatives',

@@ -10,6 +10,7 @@ import {
   ExerciseNotFound,
   FormCarousel,
 } from '@/components/exercise';
+import { ExerciseRecords } from '@/components/progress';
 import { ListCard, LoadingState, Screen, Section, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
 import { useUser } from '@/hooks/useUser';
@@ -64,6 +65,7 @@ export function ExerciseDetailScreen({ id, athleteId }: Props): ReactElement {
       {exercise.ownerId === user.id && <OwnerActions exercise={exercise} />}
       <Steps instructions={exercise.instructions} />
       <MusclesWorked exercise={exercise} />
+      <ExerciseRecords athleteId={athleteId ?? user.id} exercise={exercise} />
       {alternatives.length > 0 && (
         <Section title={t('library.detail.alternatives')}>
           <ListCard>
