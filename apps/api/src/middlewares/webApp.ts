@@ -1,4 +1,3 @@
-import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 
 import type { App } from '../context';
@@ -13,7 +12,7 @@ function isForPage({ method, headers }: FastifyRequest): boolean {
 
 /** Serves a web export. Each screen has an address of its own, and all get the same page. */
 export async function serveWebApp(app: App, { root }: { root: string }): Promise<void> {
-  await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
+  await app.register(import('@fastify/static'), { root, preCompressed: true, cacheControl: false });
 
   app.addHook('onSend', async ({ url }, reply) => {
     const isLasting = NEVER_CHANGES.test(url) && reply.statusCode < 400;
