@@ -6,10 +6,14 @@ type SignInState = {
   destination: Href;
   /** Follows the user from one way of signing in to another. */
   email: string;
+  /** True from a sign-in by code until the offer of a new password is answered. */
+  usedCode: boolean;
 };
 
-export const useSignInState = create<SignInState>(() => ({ destination: '/', email: '' }));
+const FRESH = { destination: '/', email: '' } as const;
 
-export function resetSignInState(): void {
-  useSignInState.setState(useSignInState.getInitialState());
+export const useSignInState = create<SignInState>(() => ({ ...FRESH, usedCode: false }));
+
+export function finishSignIn(): void {
+  useSignInState.setState(FRESH);
 }

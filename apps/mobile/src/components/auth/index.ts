@@ -1,2 +1,3 @@
 export * from './AuthPage';
 export * from './CredentialFields';
+export * from './NewPasswordFields';

@@ -9,11 +9,13 @@ import { useRestAlert } from '@/hooks/useRestAlert';
 import { useSignInState } from '@/store/signIn';
 import { useIsDesk } from '@/theme';
 
+import { NewPasswordSheet } from './NewPasswordSheet';
 import { SideRail } from './SideRail';
 
 export function SignedInLayout(): ReactElement {
   const { userId } = useAuth();
   const [arrivedSignedOut] = useState(userId === null);
+  const usedCode = useSignInState((state) => state.usedCode);
   const isDesk = useIsDesk();
 
   if (!userId) return arrivedSignedOut ? <SignInAndReturn /> : <Redirect href="/sign-in" />;
@@ -24,6 +26,7 @@ export function SignedInLayout(): ReactElement {
       <Column role="main" grow>
         <Stack screenOptions={{ headerShown: false }} />
       </Column>
+      {usedCode && <NewPasswordSheet />}
     </Row>
   );
 }

@@ -1,0 +1,1 @@
+export { SignInCodeScreen as default } from '@/screens/sign-in-code/SignInCodeScreen';
