@@ -1,9 +1,9 @@
-import type { Changes, Rows } from '@rackside/domain/sync';
+import type { Changes } from '@rackside/domain/sync';
 
 import { athleteKey } from '../format';
 import type { Reader, Writer } from '../localStore';
 import { editOutbox } from '../outbox/outbox';
-import { TABLE_NAMES, type RowTable } from '../tableRules';
+import { TABLE_NAMES } from '../tableRules';
 import { everyTopicOf, topicOf } from '../topics';
 import { confirmRow } from './rows';
 import { confirmSessions } from './sessions';
@@ -36,10 +36,9 @@ export async function confirmChanges(
 ): Promise<void> {
   // By our own list of tables, since a newer server may send more.
   for (const table of TABLE_NAMES) {
-    const rows = changes[table] ?? [];
-    if (rows.length > 0) writer.touch(topicOf(athleteId, table));
+    if (changes[table]?.length) writer.touch(topicOf(athleteId, table));
     if (table === 'sessions' || table === 'setLogs') continue;
-    for (const row of rows) await confirmRow(writer, { table, athleteId }, row as Rows[RowTable]);
+    for (const row of changes[table] ?? []) await confirmRow(writer, { table, athleteId }, row);
   }
   await confirmSessions(writer, athleteId, changes);
 }
