@@ -51,7 +51,7 @@ export function ExerciseFields({ form }: { form: ExerciseFormState }): ReactElem
       <SecondaryMuscles control={control} />
       <FormTextField
         multiline
-        numberOfLines={6}
+        numberOfLines={5}
         control={control}
         name="instructions"
         label={t('library.editor.instructions')}

@@ -1,10 +1,10 @@
 import type { Exercise } from '@rackside/domain/exercise';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SectionHeading } from '@/components/ui';
-import { radius, spacing, themedStyles } from '@/theme';
+import { CardSlice, SectionHeading } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import { ExerciseLine } from './ExerciseLine';
 
@@ -42,7 +42,6 @@ export const ExerciseList = memo(function ExerciseList({
   checked,
   onPress,
 }: Props): ReactElement {
-  const styles = useStyles();
   const list = useRef<FlashListRef<Entry>>(null);
   const entries = useMemo(() => groups.flatMap(entriesOf), [groups]);
 
@@ -65,12 +64,14 @@ export const ExerciseList = memo(function ExerciseList({
             <SectionHeading title={item.key} aside={String(item.count)} />
           </View>
         ) : (
-          <View style={[styles.cell, item.isFirst && styles.first, item.isLast && styles.last]}>
-            <ExerciseLine
-              exercise={item.exercise}
-              checked={checked?.some(({ id }) => id === item.key)}
-              onPress={onPress}
-            />
+          <View style={item.isLast && styles.last}>
+            <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+              <ExerciseLine
+                exercise={item.exercise}
+                checked={checked?.some(({ id }) => id === item.key)}
+                onPress={onPress}
+              />
+            </CardSlice>
           </View>
         )
       }
@@ -78,19 +79,8 @@ export const ExerciseList = memo(function ExerciseList({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs },
   heading: { paddingBottom: spacing.sm, paddingRight: spacing.xs },
-  cell: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: spacing.lg,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));
+  last: { paddingBottom: spacing.lg },
+});

@@ -45,6 +45,8 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
   const carousel = useRef<CarouselRef>(null);
   const slides = useMemo(() => slidesOf(exercise, t), [exercise, t]);
   const [turns, setTurns] = useState(0);
+  // Without a height in numbers, the carousel's slides keep the first one that they measure.
+  const [measuredHeight, setMeasuredHeight] = useState(height);
   const current = slides.at(turns % slides.length);
   const canTurn = slides.length > 1;
 
@@ -58,13 +60,14 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
           caption: current?.caption ?? '',
         })}
         style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
       >
         <Carousel
           ref={carousel}
           data={slides}
           loop={canTurn}
           scrollEnabled={canTurn}
-          style={styles.carousel}
+          style={{ height: measuredHeight }}
           animation={{ type: 'timing', duration: 260 }}
           itemAnimation={driftAndFade}
           onConfigurePanGesture={leaveVerticalScrolling}
@@ -102,7 +105,6 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
 
 const styles = StyleSheet.create({
   hero: { gap: 0, paddingBottom: 0 },
-  carousel: { width: '100%', height: '100%' },
   picture: {
     position: 'absolute',
     top: spacing.sm,
