@@ -1,24 +1,21 @@
-import { createHash } from 'node:crypto';
+import { createDice } from '../../apps/api/dev/samples/dice';
 
 /** Every choice in a run, drawn from its seed. */
 export class Dice {
-  private rolls = 0;
-
-  constructor(private readonly seed: number) {}
-
-  private roll(): Buffer {
-    return createHash('sha256').update(`${this.seed}/${this.rolls++}`).digest();
-  }
-
+  readonly id: () => string;
   /** A whole number from 0 up to, but not including, `limit`. */
-  below(limit: number): number {
-    return this.roll().readUInt32BE() % limit;
+  readonly below: (limit: number) => number;
+
+  constructor(seed: number) {
+    const { newId, whole } = createDice(seed, 'simulation');
+    this.id = newId;
+    this.below = (limit) => whole(0, limit - 1);
   }
 
   pick<T>(choices: readonly [T, ...T[]]): T;
   pick<T>(choices: readonly T[]): T | undefined;
   pick<T>(choices: readonly T[]): T | undefined {
-    return choices[this.below(Math.max(choices.length, 1))];
+    return choices[this.below(choices.length)];
   }
 
   /** One of the names, each as likely as its weight. */
@@ -26,9 +23,4 @@ export class Dice {
     const names = Object.keys(weights) as Name[];
     return this.pick(names.flatMap((name) => Array<Name>(weights[name]).fill(name)))!;
   }
-
-  id = (): string =>
-    this.roll()
-      .toString('hex')
-      .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }

@@ -5,6 +5,7 @@ import type { SetLog } from '@rackside/domain/session';
 import type { ApiCall, ApiError } from '@/services/api';
 
 import type { Context } from '../../apps/api/src/context';
+import { findLogin } from '../../apps/api/src/modules/auth/auth.repository';
 import { issueToken } from '../../apps/api/src/modules/auth/auth.service';
 import { link, type TestServer, type TestUser } from '../../apps/api/test/support';
 import { overHttp, TestPhone, type FakeClock, type Transport } from '../../apps/mobile/test';
@@ -68,7 +69,7 @@ export class World {
   async signIn({ user, phone }: Actor): Promise<void> {
     const { server, coach } = this.setting;
     const context = { database: server.database, clock: server.clock } as Context;
-    const signIn = await issueToken(context, user.id);
+    const signIn = await issueToken(context, (await findLogin(server.database, user.email))!);
     if (user === coach) this.coachTokens.add(signIn.token);
     void Promise.allSettled([phone.device.adopt(signIn)]);
   }
