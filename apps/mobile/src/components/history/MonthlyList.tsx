@@ -15,7 +15,7 @@ type Props<T> = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onEndReac
   rowOf: (entry: T) => { id: string; date: Day };
   /** Stands at the far end of a month's heading. */
   summarize: (ofMonth: T[]) => string;
-  renderEntry: (entry: T) => ReactElement;
+  renderEntry: (entry: T, ofMonth: T[]) => ReactElement;
 };
 
 /** A long list with a heading for each month. */
@@ -48,7 +48,7 @@ export function MonthlyList<T>({
       contentContainerStyle={styles.content}
       renderItem={({ item: { month, ofMonth, entry } }) =>
         entry ? (
-          <View style={styles.entry}>{renderEntry(entry)}</View>
+          renderEntry(entry, ofMonth)
         ) : (
           <View style={styles.month}>
             <SectionHeading title={format.month(month)} aside={summarize(ofMonth)} />
@@ -61,7 +61,6 @@ export function MonthlyList<T>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.md },
-  month: { paddingVertical: spacing.sm },
-  entry: { paddingBottom: spacing.sm },
+  content: { paddingBottom: spacing.xl },
+  month: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -25,7 +25,7 @@ export const SessionCard = memo(function SessionCard({ log }: { log: SessionLog 
   const minutes = sessionMinutes(log.session);
   const exercises = [...groupBy(log.sets, (set) => set.exerciseId)];
   const facts = [
-    format.nearDay(date, 'medium'),
+    format.day(date, 'medium'),
     minutes && format.duration(minutes * 60),
     volume && format.weight(volume, 0),
   ];

@@ -1,12 +1,15 @@
 import { CHART_PERIODS, type Point, type Series } from '@rackside/domain/analytics';
-import type { Day } from '@rackside/domain/calendar';
+import { mondayOf, type Day } from '@rackside/domain/calendar';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Loaded, Row, SectionHeading, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
+import { spacing } from '@/theme';
 
 import { Change } from './Change';
 import { Hint } from './Hint';
@@ -48,9 +51,11 @@ export function ChartCard({
     <Card role="group" aria-label={title}>
       <SectionHeading title={title} aside={aside} />
       {children}
-      <Loaded query={{ data: series, error, refetch }}>
-        {(points) => <Chart series={points} {...chart} />}
-      </Loaded>
+      <View style={series ? styles.chart : styles.awaited}>
+        <Loaded query={{ data: series, error, refetch }}>
+          {(points) => <Chart series={points} {...chart} />}
+        </Loaded>
+      </View>
       <QuietTabs
         label={t('progress.chart.period', { title })}
         options={CHART_PERIODS.map((value) => ({
@@ -74,6 +79,7 @@ function Chart({
   const { t } = useTranslation();
   const format = useFormat();
   const scale = useScale(quantity);
+  const thisMonday = mondayOf(useToday());
   const isOwn = useUser().id === athleteId;
   const [markedDay, setMarkedDay] = useState<Day | null>(null);
 
@@ -83,9 +89,13 @@ function Chart({
 
   const marked = series.find(({ date }) => date === markedDay) ?? latest;
   const captionOf = ({ date }: Point): string => {
-    if (quantity === 'volume') return t('progress.chart.weekOf', { day: format.day(date) });
-    const day = format.day(date, 'medium');
-    return date === latest.date ? t('progress.chart.latest', { day }) : day;
+    const day = format.day(date);
+    if (quantity === 'volume') {
+      return date === thisMonday
+        ? t('progress.chart.thisWeek')
+        : t('progress.chart.weekOf', { day });
+    }
+    return date === latest.date ? t('progress.chart.latest', { day }) : format.day(date, 'medium');
   };
 
   return (
@@ -126,3 +136,9 @@ function Chart({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.md },
+  // As tall as a chart, so that the tabs stay under the thumb while another period is read.
+  awaited: { height: 265 },
+});

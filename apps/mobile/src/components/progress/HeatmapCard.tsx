@@ -24,7 +24,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLoadContext } from '@/hooks/useLoadContext';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
-import { radius, spacing, themedStyles, useHeatColors } from '@/theme';
+import { radius, themedStyles, useHeatColors } from '@/theme';
 
 import { BodyMap } from './BodyMap';
 import { Hint } from './Hint';
@@ -77,7 +77,7 @@ function Legend(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row wrap justify="center" style={styles.legend}>
+    <Row wrap justify="space-between">
       <Row gap="xs">
         <View style={[styles.swatch, styles.untrained]} />
         <Text variant="caption" tone="muted">
@@ -153,7 +153,6 @@ function MuscleRanking({ muscles }: { muscles: MuscleHeat[] }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  legend: { columnGap: spacing.lg },
   swatch: { width: 12, height: 12, borderRadius: 4 },
   untrained: { backgroundColor: colors.borderStrong },
   bar: { minWidth: 6, height: 6, borderRadius: radius.round },

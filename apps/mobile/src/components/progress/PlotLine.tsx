@@ -27,6 +27,8 @@ export const PlotLine = memo(function PlotLine({ series, layout }: Props): React
       width={width}
       height={PLOT_HEIGHT}
       maxValue={PLOT_HEIGHT}
+      // The wash is closed off where evenly spaced points would end.
+      spacing={(width - 2 * PLOT_INSET) / (points.length - 1)}
       initialSpacing={PLOT_INSET}
       endSpacing={PLOT_INSET}
       // The library draws its highest value one pixel above this.

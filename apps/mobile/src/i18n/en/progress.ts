@@ -25,6 +25,7 @@ export const progress = {
       all: 'All',
     } satisfies Record<ChartPeriod, string>,
     latest: 'Latest · {{day}}',
+    thisWeek: 'This week so far',
     weekOf: 'Week of {{day}}',
     since: 'since {{day}}',
     noChange: 'No change',

@@ -2,15 +2,13 @@ import { mean } from '@rackside/domain/analytics';
 import type { BodyWeight } from '@rackside/domain/body';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { MonthlyList } from '@/components/history';
 import { BodyWeightChart, Change, WeighInSheet } from '@/components/progress';
-import { Button, EmptyState, ListCard, ListRow, Loaded, Screen } from '@/components/ui';
+import { Button, CardSlice, EmptyState, ListRow, Loaded, Screen } from '@/components/ui';
 import { useBodyWeights } from '@/hooks/useBodyWeights';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
-import { spacing } from '@/theme';
 
 type Entry = { weighIn: BodyWeight; previous: BodyWeight | undefined };
 
@@ -34,8 +32,11 @@ export function BodyLogScreen(): ReactElement {
       weight: format.weight(mean(ofMonth.map(({ weighIn }) => weighIn.weightKg)), 1),
     });
 
-  const renderEntry = ({ weighIn, previous }: Entry): ReactElement => (
-    <ListCard>
+  const renderEntry = ({ weighIn, previous }: Entry, ofMonth: Entry[]): ReactElement => (
+    <CardSlice
+      isFirst={weighIn === ofMonth[0]?.weighIn}
+      isLast={weighIn === ofMonth.at(-1)?.weighIn}
+    >
       <ListRow
         title={format.weight(weighIn.weightKg)}
         subtitle={format.day(weighIn.date, 'full')}
@@ -46,7 +47,7 @@ export function BodyLogScreen(): ReactElement {
         }
         onPress={() => setSheet({ entry: weighIn })}
       />
-    </ListCard>
+    </CardSlice>
   );
 
   return (
@@ -70,11 +71,7 @@ export function BodyLogScreen(): ReactElement {
               rowOf={weighInOf}
               summarize={averageOf}
               renderEntry={renderEntry}
-              ListHeaderComponent={
-                <View style={styles.chart}>
-                  <BodyWeightChart athleteId={athleteId} />
-                </View>
-              }
+              ListHeaderComponent={<BodyWeightChart athleteId={athleteId} />}
             />
           )
         }
@@ -83,7 +80,3 @@ export function BodyLogScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { paddingBottom: spacing.sm },
-});

@@ -2,6 +2,7 @@ import type { Session, SessionLog } from '@rackside/domain/session';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ClientGate } from '@/components/coaching';
 import { MonthlyList, NoSessions, SessionCard } from '@/components/history';
@@ -9,6 +10,7 @@ import { IconButton, Loaded, Screen } from '@/components/ui';
 import { useAthlete } from '@/hooks/useRows';
 import { useSessionHistory } from '@/hooks/useSessionLogs';
 import { useUser } from '@/hooks/useUser';
+import { spacing } from '@/theme';
 
 const sessionOf = (log: SessionLog): Session => log.session;
 
@@ -52,7 +54,11 @@ export function HistoryScreen({ athleteId }: { athleteId: string }): ReactElemen
                 entries={logs}
                 rowOf={sessionOf}
                 summarize={(ofMonth) => t('progress.history.sessions', { count: ofMonth.length })}
-                renderEntry={(log) => <SessionCard log={log} />}
+                renderEntry={(log, [newest]) => (
+                  <View style={log !== newest && styles.apart}>
+                    <SessionCard log={log} />
+                  </View>
+                )}
                 onEndReached={showOlder}
               />
             )
@@ -62,3 +68,7 @@ export function HistoryScreen({ athleteId }: { athleteId: string }): ReactElemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  apart: { paddingTop: spacing.sm },
+});
