@@ -45,10 +45,30 @@ async function shareOfOtherAthlete({ people: { otherAthlete } }: World): Promise
   return `/routine-shares/${(await otherAthlete.call('POST', `/routines/${routine.id}/share`)).code}`;
 }
 
-const PUBLIC_ROUTES = ['GET /health', 'GET /realtime', 'POST /auth/signin', 'POST /auth/signup'];
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /realtime',
+  'POST /auth/code',
+  'POST /auth/code/verify',
+  'POST /auth/signin',
+  'POST /auth/signup',
+];
 
 const CASES: Case[] = [
   { route: 'POST /auth/signout', reaches: OWNER, others: [204] },
+  {
+    route: 'POST /account/password',
+    request: ({ people }) => ({ body: { email: people.owner.email, newPassword: 'taken over' } }),
+    reaches: [],
+    others: [400],
+  },
+  {
+    route: 'DELETE /account',
+    request: ({ people }) => ({ body: { confirm: 'DELETE', id: people.owner.id } }),
+    // A coach who leaves is taken out of the rows that name them.
+    reaches: [...LINKED, 'formerCoach'],
+    others: [204],
+  },
   { route: 'GET /sync', reaches: OWNER, others: [200] },
   {
     route: 'GET /sync',

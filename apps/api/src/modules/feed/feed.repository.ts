@@ -7,7 +7,7 @@ import { MAX } from 'uuid';
 
 import type { Queryable } from '../../db/database';
 import { findRowsWhere } from '../sync/rows.repository';
-import { wireJson } from '../sync/rows.sql';
+import { wireJson } from '../sync/wire.sql';
 import { AWAITS_REVIEW, IS_FINISHED, IS_UNREAD_REPLY, type Reviewer } from './feed.sql';
 
 /** `weighIns` holds the nearest one on each side of the session's day. */

@@ -2,7 +2,7 @@ import type { TableName } from '@rackside/domain/sync';
 
 import type { Queryable } from '../../db/database';
 import { republishRows } from '../sync/rows.repository';
-import { sqlName } from '../sync/rows.sql';
+import { sqlName } from '../sync/wire.sql';
 
 const BURY = 'updated_at = leaving.at, deleted_at = leaving.at';
 

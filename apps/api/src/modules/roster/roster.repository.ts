@@ -10,7 +10,7 @@ import type { SetLog } from '@rackside/domain/session';
 
 import type { Queryable } from '../../db/database';
 import { AWAITS_REVIEW, IS_FINISHED, IS_UNREAD_REPLY, type Reviewer } from '../feed/feed.sql';
-import { wireJson } from '../sync/rows.sql';
+import { wireJson } from '../sync/wire.sql';
 
 export type ClientRow = Omit<ClientSummary, 'attention'> & Omit<ClientSigns, 'rpeGaps'>;
 

@@ -2,6 +2,7 @@ import { routineCopySchema } from '@rackside/domain/sharing';
 import { z } from 'zod';
 
 import type { App, Context } from '../../context';
+import { limitLookUps } from '../limits/lookUps';
 import { idParams } from '../params';
 import { copyShare, previewShare, shareRoutine } from './shares.service';
 
@@ -12,13 +13,16 @@ export function shareRoutes(app: App, context: Context): void {
     shareRoutine(context, user, params.id),
   );
 
-  app.get('/routine-shares/:code', { schema: { params: codeParams } }, ({ params }) =>
-    previewShare(context, params.code),
+  app.get('/routine-shares/:code', { schema: { params: codeParams } }, (request) =>
+    limitLookUps(context, request, () => previewShare(context, request.params.code)),
   );
 
   app.post(
     '/routine-shares/:code/copy',
     { schema: { params: codeParams, body: routineCopySchema } },
-    ({ user, params, body }) => copyShare(context, user, params.code, body),
+    (request) =>
+      limitLookUps(context, request, () =>
+        copyShare(context, request.user, request.params.code, request.body),
+      ),
   );
 }

@@ -6,7 +6,8 @@ import { HttpError } from '../../errors';
 import { findActor } from '../access/access.repository';
 import { requireAccess } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
-import { findPage, NO_CHANGES, type Page, type PageQuery } from './pull.repository';
+import { findPage, findSetsOfPage, type Page, type PageQuery } from './pull.repository';
+import { TABLE_NAMES } from './syncedTables';
 
 const CURSOR = /^\d{0,15}$/;
 
@@ -24,18 +25,23 @@ async function readPage(
   });
 }
 
+function toJson({ until, hasMore, ...rows }: Page, serverTime: Date): string {
+  const changes = TABLE_NAMES.map((table) => `"${table}":[${rows[table] ?? ''}]`);
+  const rest = JSON.stringify({ cursor: `${until}`, hasMore, serverTime });
+  return `{"changes":{${changes}},${rest.slice(1)}`;
+}
+
 /** The JSON of a `PullResponse`. */
-export async function pull(context: Context, caller: Caller, query: PullQuery): Promise<string> {
+export async function pull(
+  { database, clock }: Context,
+  caller: Caller,
+  query: PullQuery,
+): Promise<string> {
   if (!CURSOR.test(query.since ?? '')) throw new HttpError(400, 'That sync cursor is not valid');
   const since = Number(query.since ?? 0);
   const ownerId = query.athleteId ?? caller.id;
 
-  const page = await readPage(context.database, caller, { ownerId, viewerId: caller.id, since });
-  const { changes, cursor, hasMore } = page ?? {
-    changes: NO_CHANGES,
-    cursor: since,
-    hasMore: false,
-  };
-  const serverTime = context.clock().toISOString();
-  return `{"changes":${changes},"cursor":"${cursor}","hasMore":${hasMore},"serverTime":"${serverTime}"}`;
+  const page = await readPage(database, caller, { ownerId, viewerId: caller.id, since });
+  if (!page) return toJson({ since, until: since, hasMore: false }, clock());
+  return toJson({ ...page, setLogs: await findSetsOfPage(database, ownerId, page) }, clock());
 }

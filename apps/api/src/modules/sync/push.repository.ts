@@ -14,7 +14,7 @@ import {
 import type { Queryable } from '../../db/database';
 import { findExerciseCopies } from './copies.repository';
 import { findRows, findRowsWhere } from './rows.repository';
-import { recordOf, sqlName } from './rows.sql';
+import { recordOf, sqlName } from './wire.sql';
 import { SYNCED_TABLES } from './syncedTables';
 
 const MAY_CONCERN_COPIES: TableName[] = ['exercises', 'routines', 'trainingMaxes'];

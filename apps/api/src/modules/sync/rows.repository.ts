@@ -2,8 +2,9 @@ import { groupBy } from '@rackside/domain/analytics';
 import type { Rows, StoredRow, TableName } from '@rackside/domain/sync';
 
 import { LostRace, type Queryable } from '../../db/database';
-import { saveSql, selectSql, sqlName } from './rows.sql';
+import { saveSql, selectSql } from './rows.sql';
 import { perTable, SYNCED_TABLES, TABLE_NAMES } from './syncedTables';
+import { sqlName } from './wire.sql';
 
 const SAVE = perTable(saveSql);
 const SELECT = perTable(selectSql);

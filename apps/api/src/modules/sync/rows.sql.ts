@@ -1,57 +1,12 @@
 import type { TableName } from '@rackside/domain/sync';
 import { NIL } from 'uuid';
 
-import { SYNCED_TABLES, type ChildTable, type ColumnType, type SyncedTable } from './syncedTables';
+import type { ChildTable, Fields } from './sync.types';
+import { SYNCED_TABLES } from './syncedTables';
+import { recordOf, sqlName, wireJson } from './wire.sql';
 
-type Fields = SyncedTable['fields'];
 /** Column names, each with the expression that fills it. */
 type Values = Record<string, string>;
-
-export function sqlName(name: string): string {
-  return `"${name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)}"`;
-}
-
-export function wireInstant(value: string): string {
-  return `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-function wireValue(alias: string, field: string, type: ColumnType | ChildTable): string {
-  const column = `${alias}.${sqlName(field)}`;
-  if (type === 'timestamptz') return wireInstant(column);
-  if (type === 'user') return `coalesce(${column}, '${NIL}')`;
-  if (typeof type === 'string') return column;
-  return `array(
-    select wire from ${type.name} child, lateral (select ${wireFields('child', type.fields)}) wire
-    where child.${type.parent} = ${alias}.id order by child.position)`;
-}
-
-/** A select list that gives the row called `alias` as it travels, ready for `row_to_json`. */
-export function wireFields(alias: string, fields: Fields, hidden: readonly string[] = []): string {
-  return Object.entries(fields)
-    .map(([field, type]) => [
-      field,
-      hidden.includes(field) ? 'null' : wireValue(alias, field, type),
-    ])
-    .map(([field, value]) => `${value} as "${field}"`)
-    .join(', ');
-}
-
-/** An expression for the JSON of the row called `alias`. */
-export function wireJson(table: TableName, alias: string): string {
-  const fields = wireFields(alias, SYNCED_TABLES[table].fields);
-  return `(select row_to_json(wire) from (select ${fields}) wire)`;
-}
-
-/** The column definitions with which `json_to_recordset` reads rows as they travel. */
-export function recordOf(fields: Fields): string {
-  const typeOf = (type: Fields[string]): string => {
-    if (typeof type !== 'string') return 'json';
-    return type === 'user' ? 'uuid' : type;
-  };
-  return Object.entries(fields)
-    .map(([field, type]) => `"${field}" ${typeOf(type)}`)
-    .join(', ');
-}
 
 function valuesFrom(alias: string, fields: Fields): Values {
   const values: Values = {};

@@ -1,45 +1,11 @@
 import type { Rows, TableName } from '@rackside/domain/sync';
 
-/** A PostgreSQL type, or `user` for the id of an account that may since have been deleted. */
-export type ColumnType =
-  | 'uuid'
-  | 'user'
-  | 'text'
-  | 'text[]'
-  | 'muscle'
-  | 'muscle[]'
-  | 'int'
-  | 'float8'
-  | 'boolean'
-  | 'date'
-  | 'timestamptz'
-  | 'json';
+import type { ChildTable, FieldsOf, SyncedTable } from './sync.types';
 
-/** A list that travels inside its row, and is stored in a table of its own. */
-export type ChildTable<Row = Record<string, unknown>> = {
-  name: string;
-  parent: string;
-  fields: Record<keyof Row, ColumnType>;
-};
-
-export type SyncedTable<Row = Record<string, unknown>> = {
-  owner: string;
-  /** A field's column is its name in snake case, and so is the table's. */
-  fields: Record<keyof Row, ColumnType | ChildTable>;
-  /** With the owner, the fields that identify a row whatever its id. */
-  key?: (keyof Row & string)[];
-  appendOnly?: true;
-  /** A second user who pulls the row, and the column with its place in their counter. */
-  alsoPulledBy?: { owner: string; seq: string };
-  /** Which of a client's rows a coach pulls, and which fields they get as `null`. */
-  coachSees?: string;
-  hiddenFromCoach?: (keyof Row & string)[];
-};
-
-const MUTABLE = { id: 'uuid', updatedAt: 'timestamptz', deletedAt: 'timestamptz' } as const;
+const MUTABLE = { id: 'uuid', updatedAt: 'timestamptz', deletedAt: 'timestamptz?' } as const;
 const THEIR_OWN = 'coach_id = page.viewer_id';
 
-const routineItems: ChildTable<Rows['routines']['items'][number]> = {
+const routineItems: ChildTable = {
   name: 'routine_items',
   parent: 'routine_id',
   fields: {
@@ -48,25 +14,29 @@ const routineItems: ChildTable<Rows['routines']['items'][number]> = {
     order: 'int',
     sets: 'int',
     reps: 'int',
-    load: 'float8',
+    load: 'float8?',
     restSec: 'int',
     notes: 'text',
-    targets: 'json',
+    targets: 'json?',
     linkedToNext: 'boolean',
-    progression: 'json',
-  },
+    progression: 'json?',
+  } satisfies FieldsOf<Rows['routines']['items'][number]>,
 };
 
-const programDays: ChildTable<Rows['programs']['days'][number]> = {
+const programDays: ChildTable = {
   name: 'program_days',
   parent: 'program_id',
-  fields: { id: 'uuid', week: 'int', dayIndex: 'int', routineId: 'uuid' },
+  fields: { id: 'uuid', week: 'int', dayIndex: 'int', routineId: 'uuid' } satisfies FieldsOf<
+    Rows['programs']['days'][number]
+  >,
 };
 
-const sorenessEntries: ChildTable<Rows['sessions']['soreness'][number]> = {
+const sorenessEntries: ChildTable = {
   name: 'soreness_entries',
   parent: 'session_id',
-  fields: { id: 'uuid', muscle: 'muscle', level: 'int' },
+  fields: { id: 'uuid', muscle: 'muscle', level: 'int' } satisfies FieldsOf<
+    Rows['sessions']['soreness'][number]
+  >,
 };
 
 /** How each synced table is stored, parents first. All of its SQL is made from this. */
@@ -75,15 +45,15 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
     owner: 'id',
     fields: {
       id: 'uuid',
-      email: 'text',
+      email: 'text?',
       role: 'text',
-      shareId: 'text',
+      shareId: 'text?',
       displayName: 'text',
       units: 'text',
       defaultRestSec: 'int',
       notifications: 'boolean',
       gear: 'json',
-      welcomeProgramId: 'uuid',
+      welcomeProgramId: 'uuid?',
       createdAt: 'timestamptz',
       updatedAt: 'timestamptz',
     },
@@ -115,8 +85,8 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
       tracking: 'text',
       instructions: 'text',
       mediaUrls: 'text[]',
-      figure: 'text',
-      sourceId: 'uuid',
+      figure: 'text?',
+      sourceId: 'uuid?',
     },
   },
   programs: {
@@ -129,13 +99,13 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
     fields: {
       ...MUTABLE,
       ownerId: 'uuid',
-      programId: 'uuid',
+      programId: 'uuid?',
       name: 'text',
       items: routineItems,
-      assignedBy: 'uuid',
-      assignmentId: 'uuid',
-      programName: 'text',
-      sourceId: 'uuid',
+      assignedBy: 'uuid?',
+      assignmentId: 'uuid?',
+      programName: 'text?',
+      sourceId: 'uuid?',
       tailored: 'boolean',
     },
     coachSees: 'program_id is null',
@@ -148,10 +118,10 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
       routineId: 'uuid',
       date: 'date',
       status: 'text',
-      assignedBy: 'uuid',
-      assignmentId: 'uuid',
-      week: 'int',
-      dayIndex: 'int',
+      assignedBy: 'uuid?',
+      assignmentId: 'uuid?',
+      week: 'int?',
+      dayIndex: 'int?',
     },
   },
   sessions: {
@@ -159,16 +129,16 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
     fields: {
       ...MUTABLE,
       athleteId: 'uuid',
-      scheduledId: 'uuid',
-      routineId: 'uuid',
+      scheduledId: 'uuid?',
+      routineId: 'uuid?',
       name: 'text',
       date: 'date',
       startedAt: 'timestamptz',
-      endedAt: 'timestamptz',
-      recovery: 'int',
+      endedAt: 'timestamptz?',
+      recovery: 'int?',
       notes: 'text',
       soreness: sorenessEntries,
-      snapshot: 'json',
+      snapshot: 'json?',
     },
   },
   setLogs: {
@@ -181,11 +151,11 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
       kind: 'text',
       reps: 'int',
       load: 'float8',
-      durationSec: 'int',
-      rpe: 'float8',
+      durationSec: 'int?',
+      rpe: 'float8?',
       loggedAt: 'timestamptz',
-      plannedSetId: 'uuid',
-      replacesId: 'uuid',
+      plannedSetId: 'uuid?',
+      replacesId: 'uuid?',
       voided: 'boolean',
     },
     appendOnly: true,
@@ -228,13 +198,13 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
       coachId: 'user',
       kind: 'text',
       subject: 'text',
-      date: 'date',
+      date: 'date?',
       count: 'int',
-      sessionId: 'uuid',
+      sessionId: 'uuid?',
     },
     coachSees: 'false',
   },
-} satisfies { [T in TableName]: SyncedTable<Rows[T]> };
+} satisfies { [T in TableName]: SyncedTable<FieldsOf<Rows[T]>> };
 
 export const TABLE_NAMES = Object.keys(SYNCED_TABLES) as TableName[];
 
