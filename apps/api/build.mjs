@@ -13,5 +13,6 @@ await build({
   target: 'node20',
   // The workspace's own packages are TypeScript, so only they are bundled.
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@rackside/')),
+  sourcemap: true,
   logLevel: 'warning',
 });

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import { readSettings } from '../../apps/api/src/config/settings';
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const SMALL_PHONE = { width: 320, height: 640 };
@@ -17,7 +19,7 @@ function findOnPath(): string {
 }
 
 export const LAUNCH_OPTIONS = {
-  executablePath: process.env.CHROMIUM_PATH || findOnPath(),
+  executablePath: readSettings().CHROMIUM_PATH || findOnPath(),
   args: [
     '--disable-background-networking',
     '--no-proxy-server',

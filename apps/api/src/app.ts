@@ -9,6 +9,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 
 import type { App, Context } from './context';
 import { requireToken } from './middlewares/auth';
+import { drainOnClose } from './middlewares/draining';
 import { answerError, answerNotFound } from './middlewares/errorHandler';
 import { addSecurityHeaders } from './middlewares/securityHeaders';
 import { serveWebApp } from './middlewares/webApp';
@@ -23,22 +24,32 @@ export type AppOptions = Pick<Context, 'database' | 'mailer' | 'clock'> & {
   corsOrigins?: (string | RegExp)[];
   /** The proxies that are believed when they name a client's address. */
   trustedProxies?: string[];
+  /** Where faults are logged, if not to standard output. */
+  logStream?: { write(line: string): void };
 };
 
+export const MAX_BODY_BYTES = 2 ** 20;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
+const MAX_UPLOAD_MS = 300_000;
+// PostgreSQL quotes the offending row in these parts of an error.
+const ROW_VALUES = ['err.detail', 'err.where'];
 
 export async function buildApp({
   webRoot,
   corsOrigins = [],
   trustedProxies = [],
+  logStream,
   ...options
 }: AppOptions): Promise<App> {
   const app = fastify({
-    logger: { level: 'warn' },
+    logger: { level: 'warn', stream: logStream, redact: ROW_VALUES },
     trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
+  drainOnClose(app);
 
   await addSecurityHeaders(app);
   await app.register(cors, {

@@ -28,6 +28,9 @@ export async function serve(
     corsOrigins: [...env.CORS_ORIGINS, ...(defaults.corsOrigins ?? [])],
     trustedProxies: env.TRUST_PROXY,
   });
-  const url = await app.listen({ host: env.HOST, port: env.PORT });
+  const url = await app.listen({ host: env.HOST, port: env.PORT }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${env.PORT} is taken. Set PORT to use another.`);
+  });
   return { url, stop: () => app.close().then(database.close) };
 }

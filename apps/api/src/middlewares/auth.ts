@@ -17,8 +17,9 @@ const BEARER = /^Bearer +(\S+)$/i;
 /** Every route added after this needs a token, unless its config says that it is `public`. */
 export function requireToken(app: App, context: Context): void {
   app.decorateRequest('user');
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     if (request.routeOptions.config.public) return;
+    reply.header('cache-control', 'no-store');
     request.user = await identify(context, BEARER.exec(request.headers.authorization ?? '')?.[1]);
   });
 }
