@@ -11,7 +11,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type Binding<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | undefined>;
 };
 type Bound = Pick<StepperProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
 
