@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { PAYLOAD_SCHEMAS, type PushResult, type WritableTable } from '@rackside/domain/sync';
 
+import { lockOwners } from '../src/modules/access/access.repository';
 import {
   aDay,
+  addUser,
   aMax,
   anExercise,
   anItem,
@@ -196,6 +198,42 @@ describe('conflicts', () => {
         'forbidden',
       ]);
     }
+  });
+});
+
+describe('sets that arrive together', () => {
+  async function lifterWithSession(): Promise<{ lifter: TestUser; session: { id: string } }> {
+    const lifter = await addUser(server, 'athlete', 'Lifter');
+    const session = aSession(lifter);
+    await lifter.save([upsert('sessions', session)]);
+    return { lifter, session };
+  }
+
+  test("are answered each for itself, whatever is wrong with another user's", async () => {
+    const lifters = await Promise.all(Array.from({ length: 12 }, lifterWithSession));
+    const contested = randomUUID();
+    const pushes = lifters.map(({ lifter, session }, index) => {
+      const fields = [{ sessionId: lifters[1]!.session.id }, { id: contested }, { id: contested }][
+        index
+      ];
+      return lifter.push(upsert('setLogs', aSet(session, fields)));
+    });
+    const [intruder, first, second, ...rest] = (await Promise.all(pushes)).flatMap(statuses);
+    expect([intruder, [first, second].sort()]).toEqual(['forbidden', ['applied', 'forbidden']]);
+    expect(rest).toEqual(Array(9).fill('applied'));
+  });
+
+  test('do not wait for a user whom a long transaction has locked', async () => {
+    const lifters = await Promise.all([lifterWithSession(), lifterWithSession()]);
+    const { held } = await server.database.transaction(async (tx) => {
+      await lockOwners(tx, [lifters[0].lifter.id]);
+      const [locked, free] = lifters.map(({ lifter, session }) =>
+        lifter.push(upsert('setLogs', aSet(session))),
+      );
+      expect(statuses(await free!)).toEqual(['applied']);
+      return { held: locked! };
+    });
+    expect(statuses(await held)).toEqual(['applied']);
   });
 });
 

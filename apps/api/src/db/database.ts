@@ -34,7 +34,7 @@ export function isRefusal(error: unknown): error is DatabaseError {
   return error instanceof DatabaseError && DATA_OR_CONSTRAINT_ERROR.test(error.code ?? '');
 }
 
-function isLostRace(error: unknown): boolean {
+export function isLostRace(error: unknown): boolean {
   return error instanceof LostRace || (error instanceof DatabaseError && error.code === DEADLOCK);
 }
 

@@ -9,7 +9,7 @@ export const PAGE_SPAN = 5000;
 const SLICE_SPAN = PAGE_SPAN / 4;
 
 /** Each table's rows as JSON with commas between them, made by PostgreSQL and never parsed here. */
-export type RowsText = { [T in TableName]?: string | null };
+type RowsText = { [T in TableName]?: string | null };
 export type Page = RowsText & { since: number; until: number; hasMore: boolean };
 export type PageQuery = { ownerId: string; viewerId: string; since: number };
 
@@ -37,7 +37,7 @@ function rowsSql(table: TableName, isCoach: boolean): string {
   return `(select string_agg(${json}, ',') from (${parts.join(' union all ')}) t) as "${table}"`;
 }
 
-const ALL_BUT_SETS = TABLE_NAMES.filter((table) => table !== 'setLogs');
+export const ALL_BUT_SETS = TABLE_NAMES.filter((table) => table !== 'setLogs');
 
 // A cursor beyond the counter is from before a restore of the database, so the pull starts over.
 const pageSql = (isCoach: boolean): string => `
@@ -61,17 +61,21 @@ export async function findPage(db: Queryable, query: PageQuery): Promise<Page | 
 }
 
 const SETS = `
-  select string_agg(${wireText('t', SYNCED_TABLES.setLogs.fields)}, ',') as "setLogs"
+  select string_agg(${wireText('t', SYNCED_TABLES.setLogs.fields)}, ',') as json
   from set_logs t where athlete_id = $1 and seq > $2 and seq <= $3`;
 
 /**
  * Sets are most of a page, and never change. So several connections can read them side by side,
  * and still find just what was there at the page's moment.
  */
-export async function findSetsOfPage(db: Queryable, ownerId: string, page: Page): Promise<string> {
-  const slices: Promise<RowsText[]>[] = [];
+export async function findSetsOfPage(
+  db: Queryable,
+  ownerId: string,
+  page: Page,
+): Promise<string[]> {
+  const slices: Promise<{ json: string | null }[]>[] = [];
   for (let since = page.since; since < page.until; since += SLICE_SPAN) {
     slices.push(db.query(SETS, [ownerId, since, Math.min(page.until, since + SLICE_SPAN)]));
   }
-  return (await Promise.all(slices)).flatMap(([slice]) => slice?.setLogs ?? []).join(',');
+  return (await Promise.all(slices)).flatMap(([slice]) => slice?.json ?? []);
 }

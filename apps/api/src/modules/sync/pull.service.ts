@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import type { PullQuery } from '@rackside/domain/sync';
 
 import type { Context } from '../../context';
@@ -6,8 +8,13 @@ import { HttpError } from '../../errors';
 import { findActor } from '../access/access.repository';
 import { requireAccess } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
-import { findPage, findSetsOfPage, type Page, type PageQuery } from './pull.repository';
-import { TABLE_NAMES } from './syncedTables';
+import {
+  ALL_BUT_SETS,
+  findPage,
+  findSetsOfPage,
+  type Page,
+  type PageQuery,
+} from './pull.repository';
 
 const CURSOR = /^\d{0,15}$/;
 
@@ -25,23 +32,28 @@ async function readPage(
   });
 }
 
-function toJson({ until, hasMore, ...rows }: Page, serverTime: Date): string {
-  const changes = TABLE_NAMES.map((table) => `"${table}":[${rows[table] ?? ''}]`);
-  const rest = JSON.stringify({ cursor: `${until}`, hasMore, serverTime });
-  return `{"changes":{${changes}},${rest.slice(1)}`;
+/** The pieces of a `PullResponse`. Joining those of a full page would copy megabytes for nothing. */
+function jsonPieces(page: Page, setSlices: string[], serverTime: Date): string[] {
+  const status = JSON.stringify({ cursor: `${page.until}`, hasMore: page.hasMore, serverTime });
+  const tables = ALL_BUT_SETS.map((table) => `"${table}":[${page[table] ?? ''}]`);
+  return [
+    `${status.slice(0, -1)},"changes":{${tables},"setLogs":[`,
+    ...setSlices.flatMap((slice, index) => (index === 0 ? slice : [',', slice])),
+    ']}}',
+  ];
 }
 
-/** The JSON of a `PullResponse`. */
 export async function pull(
   { database, clock }: Context,
   caller: Caller,
   query: PullQuery,
-): Promise<string> {
+): Promise<string | Readable> {
   if (!CURSOR.test(query.since ?? '')) throw new HttpError(400, 'That sync cursor is not valid');
   const since = Number(query.since ?? 0);
   const ownerId = query.athleteId ?? caller.id;
 
   const page = await readPage(database, caller, { ownerId, viewerId: caller.id, since });
-  if (!page) return toJson({ since, until: since, hasMore: false }, clock());
-  return toJson({ ...page, setLogs: await findSetsOfPage(database, ownerId, page) }, clock());
+  const setSlices = page ? await findSetsOfPage(database, ownerId, page) : [];
+  const pieces = jsonPieces(page ?? { since, until: since, hasMore: false }, setSlices, clock());
+  return setSlices.length > 1 ? Readable.from(pieces) : pieces.join('');
 }

@@ -1,4 +1,3 @@
-import { templateById } from '@rackside/domain/library';
 import {
   applyPush,
   isEdit,
@@ -6,25 +5,21 @@ import {
   rejected,
   type ParsedItem,
   type PushResult,
-  type StoredRow,
   type UncheckedItem,
   type Upsert,
 } from '@rackside/domain/sync';
 
 import type { Context } from '../../context';
-import { isRefusal, LostRace } from '../../db/database';
+import { isRefusal } from '../../db/database';
 import { lockActor } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import { refreshLinkNames } from '../links/links.service';
+import { tryAppendSets } from './append.repository';
 import { openLedger, saveLedger } from './ledger';
 import { findClampedStamps, findRowsConcerned, saveClampedStamps } from './push.repository';
-import { saveRows } from './rows.repository';
 
-/** A set whose only parent with an owner is its session, which a foreign key ties to its athlete. */
-function isPlainSet(item: ParsedItem): item is Upsert<'setLogs'> {
-  if (!isEdit(item) || item.table !== 'setLogs') return false;
-  const { exerciseId, replacesId } = (item as Upsert<'setLogs'>).payload;
-  return replacesId === null && templateById(exerciseId) !== undefined;
+function isNewSet(item: ParsedItem): item is Upsert<'setLogs'> {
+  return isEdit(item) && 'replacesId' in item.payload && item.payload.replacesId === null;
 }
 
 /** Most batches are new sets, which one statement saves. `false` if they need a closer look. */
@@ -33,18 +28,15 @@ async function appendSets(
   ownerId: string,
   sets: Upsert<'setLogs'>[],
 ): Promise<boolean> {
-  const rows = sets.map(({ table, payload }): StoredRow => {
-    return { table, ownerId, writeId: '', row: payload };
-  });
-  try {
-    await saveRows(database, rows);
-    return true;
-  } catch (error) {
-    if (error instanceof LostRace || isRefusal(error)) return false;
-    throw error;
-  } finally {
-    announce(rows);
-  }
+  const rows = sets.map(({ id, table, payload }) => ({
+    table,
+    ownerId,
+    writeId: id,
+    row: payload,
+  }));
+  const areSaved = await tryAppendSets(database, rows);
+  announce(rows);
+  return areSaved;
 }
 
 async function applyBatch(
@@ -91,7 +83,7 @@ export async function push(
   sent: readonly UncheckedItem[],
 ): Promise<PushResult[]> {
   const items = sent.map(parseItem);
-  if (items.every(isPlainSet) && (await appendSets(context, caller.id, items))) {
+  if (items.every(isNewSet) && (await appendSets(context, caller.id, items))) {
     return items.map(({ id }) => ({ id, status: 'applied' }));
   }
   return applyOrSplit(context, caller, items);

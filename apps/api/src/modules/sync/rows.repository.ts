@@ -37,30 +37,35 @@ export async function findRow<T extends TableName>(
   return (await findRows(db, table, [id]))[0]?.row;
 }
 
-async function saveTable(db: Queryable, table: TableName, rows: StoredRow[]): Promise<void> {
+/** Runs a `saveSql` statement, and gives the owners for whom it left any row unsaved. */
+export async function runSave(db: Queryable, text: string, rows: StoredRow[]): Promise<string[]> {
   const byOwner = groupBy(rows, (stored) => stored.ownerId);
+  const owners = [...byOwner.keys()];
+  const counts = [...byOwner.values()].map((owned) => owned.length);
   const records = [...byOwner].flatMap(([owner, owned]) =>
     owned.map(({ row, writeId, otherIds }, index) => {
-      return { ...row, owner, behind: owned.length - 1 - index, writeId, otherIds };
+      return { owner, behind: owned.length - 1 - index, writeId, otherIds, ...row };
     }),
   );
-  const [result] = await db.query<{ saved: number }>(SAVE[table], [
+  const saved = await db.query<{ owner: string; count: number }>(text, [
     JSON.stringify(records),
-    [...byOwner.keys()],
-    [...byOwner.values()].map((owned) => owned.length),
+    owners,
+    counts,
   ]);
-  if (result?.saved !== rows.length) throw new LostRace(`Rows of ${table} changed meanwhile`);
+  const savedCounts = new Map(saved.map(({ owner, count }) => [owner, count]));
+  return owners.filter((owner, index) => savedCounts.get(owner) !== counts[index]);
 }
 
 /**
- * The one way that rows are written so that devices pull them: one statement for each table. Each
+ * Writes rows so that devices pull them, with one statement for each table. Each
  * row has to be new, or later than the stored one.
  */
 export async function saveRows(db: Queryable, rows: readonly StoredRow[]): Promise<void> {
   const byTable = groupBy(rows, (stored) => stored.table);
   for (const table of TABLE_NAMES) {
     const ofTable = byTable.get(table);
-    if (ofTable) await saveTable(db, table, ofTable);
+    const unsaved = ofTable ? await runSave(db, SAVE[table], ofTable) : [];
+    if (unsaved.length > 0) throw new LostRace(`Rows of ${table} changed meanwhile`);
   }
 }
 

@@ -40,12 +40,15 @@ function replaceChildren(field: string, { name, parent, fields }: ChildTable): s
     )`;
 }
 
+/** Narrows a save to some of its owners, and to the rows, called `sent`, that meet a condition. */
+type Only = { owners?: string; where?: string };
+
 /**
- * One statement that saves a JSON list of rows with their children, and counts those it saved. It
- * gives each row the next number of its owner's counter, which stays locked until the commit, so
- * rows become visible in the order of their numbers.
+ * One statement that saves a JSON list of rows with their children, given their owners and how many
+ * each has, and counts those it saved by owner. Each row gets the next number of its owner's
+ * counter, which stays locked until the commit, so rows become visible in the order of their numbers.
  */
-export function saveSql(table: TableName): string {
+export function saveSql(table: TableName, { owners = '$2', where = 'true' }: Only = {}): string {
   const { owner, fields, key, appendOnly } = SYNCED_TABLES[table];
   const values: Values = {
     ...valuesFrom('sent', fields),
@@ -67,15 +70,15 @@ export function saveSql(table: TableName): string {
     ),
     counter as (
       update sync_counters set seq = seq + ($3::int[])[array_position($2::uuid[], owner_id)]
-      where owner_id = any($2) returning owner_id, seq
+      where owner_id = any(${owners}) returning owner_id, seq
     ),
     saved as (
       ${insertSelect(sqlName(table), values)}
-      from sent join counter on counter.owner_id = sent.owner
+      from sent join counter on counter.owner_id = sent.owner where ${where}
       on conflict (id) ${appendOnly ? 'do nothing' : latestWins}
-      returning id
+      returning id, ${owner} as owner
     )${children.join('')}
-    select count(*) as saved from saved`;
+    select owner, count(*) from saved group by owner`;
 }
 
 /** Selects stored rows from the table, called `t`, and is ready for a `where`. */
