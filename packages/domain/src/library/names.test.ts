@@ -12,6 +12,11 @@ describe('templateByName', () => {
     ['Incline Bench Press (Dumbbell)', 'incline-dumbbell-press'],
     ['Butterfly (Pec Deck)', 'pec-deck'],
     ['Cable Fly Crossovers', 'cable-crossover'],
+    ['Low to High Cable Fly', 'low-cable-fly'],
+    ['High to Low Cable Fly', 'cable-crossover'],
+    ['Triceps Dip', 'triceps-dip'],
+    ['Overhead Press', 'overhead-press'],
+    ['Rope Push Down', 'rope-pushdown'],
     ['Chest Dip (Assisted)', 'assisted-dip'],
     ['Squat (Barbell)', 'back-squat'],
     ['Barbell Squat', 'back-squat'],
@@ -43,12 +48,16 @@ describe('templateByName', () => {
     expect(templateByName(name)?.slug).toBe(slug);
   });
 
-  it.each(['Garage Log Press', 'Running (Treadmill)', 'Deadlift (Band)', 'Press', '💪', ''])(
-    'does not guess at "%s"',
-    (name) => {
-      expect(templateByName(name)).toBeUndefined();
-    },
-  );
+  it.each([
+    'Garage Log Press',
+    'Running (Treadmill)',
+    'Deadlift (Band)',
+    'Triceps Extension',
+    '💪',
+    '',
+  ])('does not guess at "%s"', (name) => {
+    expect(templateByName(name)).toBeUndefined();
+  });
 
   it('has one template for each name', () => {
     const keys = TEMPLATES.flatMap((template) => [...new Set(nameKeysOf(template))]);

@@ -54,7 +54,9 @@ export function nameWords(text: string): string[] {
 
 /** The same for two spellings of one name, whatever the order of their words. */
 export function nameKey(name: string): string {
-  return [...new Set(nameWords(name))].sort().join(' ');
+  // "Low to high" is not "high to low", so a direction is sorted as one word.
+  const words = nameWords(name).join(' ').replace(/ to /g, '-to-').split(' ');
+  return [...new Set(words)].sort().join(' ');
 }
 
 export function equipmentWords(equipment: Equipment): string[] {

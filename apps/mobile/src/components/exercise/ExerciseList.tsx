@@ -55,6 +55,7 @@ export const ExerciseList = memo(function ExerciseList({
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
+      drawDistance={100}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -8,6 +8,7 @@ import { OnNavy, radius, themedStyles } from '@/theme';
 
 import { Drawing } from './Drawing';
 import { SavedPhoto } from './Photo';
+import { useTurnToDraw } from './useTurnToDraw';
 
 type Props = { exercise: Exercise | undefined; size: number };
 
@@ -42,11 +43,10 @@ export function ExerciseThumb({
   exercise,
   size = 48,
 }: Pick<Props, 'exercise'> & { size?: number }): ReactElement {
+  const mayDraw = useTurnToDraw(exercise?.id ?? '');
   return (
     <View style={[useStyles().tile, { width: size, height: size }]}>
-      <OnNavy>
-        <FormPicture exercise={exercise} size={size} />
-      </OnNavy>
+      <OnNavy>{mayDraw && <FormPicture exercise={exercise} size={size} />}</OnNavy>
     </View>
   );
 }

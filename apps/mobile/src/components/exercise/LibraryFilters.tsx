@@ -24,7 +24,7 @@ export const LibraryFilters = memo(function LibraryFilters({
           hideLabel
           label={t('library.filter.muscle')}
           options={[{ value: ANY, label: t('library.filter.anyMuscle') }, ...options.muscles]}
-          value={filter.muscle ?? ANY}
+          value={filter.muscle}
           onChange={(value) => onChange({ ...filter, muscle: value === ANY ? null : value })}
         />
         <Select
@@ -32,7 +32,7 @@ export const LibraryFilters = memo(function LibraryFilters({
           hideLabel
           label={t('library.filter.equipment')}
           options={[{ value: ANY, label: t('library.filter.anyEquipment') }, ...options.equipment]}
-          value={filter.equipment ?? ANY}
+          value={filter.equipment}
           onChange={(value) => onChange({ ...filter, equipment: value === ANY ? null : value })}
         />
       </Row>

@@ -49,7 +49,11 @@ export function ExerciseDetailScreen({ id, athleteId }: Props): ReactElement {
   return (
     <Screen
       back
-      title={exercise.name}
+      header={
+        <Text role="heading" variant="title">
+          {exercise.name}
+        </Text>
+      }
       subtitle={exercise.ownerId ? t('library.detail.custom') : undefined}
     >
       <FormCarousel key={exercise.id} exercise={exercise}>

@@ -112,7 +112,7 @@ export const CHEST: TemplateEntry[] = [
   {
     slug: 'cable-crossover',
     name: 'Cable crossover',
-    otherNames: ['Cable fly', 'Cable fly crossover', 'Cable chest fly'],
+    otherNames: ['Cable fly', 'Cable fly crossover', 'Cable chest fly', 'High-to-low fly'],
     muscles: ['chest', 'shoulders'],
     equipment: 'cable',
     steps: [

@@ -55,7 +55,7 @@ export const CORE: TemplateEntry[] = [
   {
     slug: 'decline-crunch',
     name: 'Decline crunch',
-    otherNames: ['Weighted decline crunch', 'Decline sit-up'],
+    otherNames: ['Weighted decline crunch'],
     muscles: ['abs', 'obliques'],
     equipment: 'bodyweight',
     tracking: 'bodyweight',

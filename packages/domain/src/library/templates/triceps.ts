@@ -99,7 +99,7 @@ export const TRICEPS: TemplateEntry[] = [
   {
     slug: 'dumbbell-triceps-extension',
     name: 'Overhead dumbbell triceps extension',
-    otherNames: ['Triceps extension', 'Overhead triceps extension'],
+    otherNames: ['Dumbbell triceps extension'],
     muscles: ['triceps'],
     equipment: 'dumbbell',
     steps: [
