@@ -51,7 +51,7 @@ export async function buildApp({
   app.setErrorHandler(answerError);
   drainOnClose(app);
 
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   await app.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

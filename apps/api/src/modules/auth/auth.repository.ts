@@ -1,6 +1,7 @@
 import type { User } from '@rackside/domain/account';
 import { SERVER_WRITE } from '@rackside/domain/sync';
 
+import { batchedLookUp } from '../../db/batchedLookUp';
 import type { Queryable } from '../../db/database';
 import { saveRows } from '../sync/rows.repository';
 import type { Caller } from './auth.types';
@@ -44,17 +45,13 @@ export async function insertToken(
   return inserted.length > 0;
 }
 
-export async function findCaller(db: Queryable, tokenHash: string): Promise<Caller | undefined> {
-  const [caller] = await db.query<Caller>(
-    `select u.id, u.role, t.hash as "tokenHash", t.expires_at as "expiresAt", c.seq
-     from auth_tokens t
-     join users u on u.id = t.user_id
-     join sync_counters c on c.owner_id = t.user_id
-     where t.hash = $1`,
-    [tokenHash],
-  );
-  return caller;
-}
+export const findCaller = batchedLookUp<Caller>(
+  `select user_id as id, hash as "tokenHash", expires_at as "expiresAt",
+     (select role from users where id = user_id),
+     (select seq from sync_counters where owner_id = user_id)
+   from auth_tokens where hash = any($1)`,
+  (caller) => caller.tokenHash,
+);
 
 export async function extendToken(db: Queryable, { tokenHash, expiresAt }: Token): Promise<void> {
   await db.query('update auth_tokens set expires_at = $2 where hash = $1', [tokenHash, expiresAt]);
