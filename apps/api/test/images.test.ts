@@ -66,7 +66,7 @@ async function clientGiven(coach: TestUser, path: string) {
     athleteIds: [client.id],
     startDate: '2027-03-08',
   });
-  return { client, linkId };
+  return { client, linkId, exercise };
 }
 
 describe('uploading an image', () => {
@@ -194,6 +194,17 @@ describe('reading an image', () => {
     await upload(coach, 41, path);
 
     expect(await widthSeenBy(client, path)).toBe(41);
+  });
+
+  it('reaches a client when the coach adds it to the exercise later', async () => {
+    const coach = await newCoach();
+    const { client, exercise } = await clientGiven(coach, await upload(coach, 41));
+    const added = await upload(coach, 42);
+    expect(await widthSeenBy(client, added)).toBe('not found');
+
+    await coach.save([edit('exercises', exercise, { mediaUrls: [added] })]);
+
+    expect(await widthSeenBy(client, added)).toBe(42);
   });
 
   it('outlasts the link and the coach, and ends with its last holder', async () => {

@@ -17,6 +17,7 @@ import { Button, Column, EmptyState, Row, SearchField } from '@/components/ui';
 
 import { ExerciseList, type ExerciseGroup } from './ExerciseList';
 import { LibraryFilters } from './LibraryFilters';
+import { pauseDrawing } from './useTurnToDraw';
 
 export type Suggestions = { title: string; ids: readonly string[] };
 
@@ -89,7 +90,10 @@ export function ExerciseBrowser({
           label={t('library.search')}
           value={typed}
           maxLength={LIMITS.name}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            pauseDrawing();
+            setTyped(text);
+          }}
         />
         {action}
       </Row>
