@@ -66,7 +66,7 @@ function planItem(item: RoutineItem, routineId: string, start: Start): PlannedEx
 
   const trainingMax = start.trainingMaxOf(exerciseId);
   const resolved = trainingMax ? withTrainingMax(written, trainingMax, start) : written;
-  if (!progression) return resolved;
+  if (!progression || needsTrainingMax(resolved)) return resolved;
   return progress(resolved, progression, attemptsAt(resolved, routineId, start.history), {
     exercise: start.movementOf(exerciseId),
     rack: start.rack,

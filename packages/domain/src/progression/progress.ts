@@ -93,10 +93,12 @@ export function progress(
   const load = byKg === 0 ? last.load : moved(last.load, byKg * harder, exercise, rack);
 
   const made = (attempts[0] ?? []).flatMap((lift) => lift?.durationSec ?? lift?.reps ?? []);
+  const changeKg = roundTo(Math.abs(load - last.load), 6);
+  const isAtFloor = byKg !== 0 && changeKg === 0;
   const today = shiftedTo(load, sets, exercise, rack);
   return {
     ...item,
     sets: item.sets.map((set) => today.find(({ id }) => id === set.id) ?? set),
-    reason: { kind, changeKg: roundTo(Math.abs(load - last.load), 6), made, misses },
+    reason: isAtFloor ? undefined : { kind, changeKg, made, misses },
   };
 }

@@ -90,7 +90,7 @@ describe('adding weight after a success', () => {
     const assisted = anItem('assistedPullUp', { sets: 1, load: 20, progression: LINEAR });
     const dips = anItem('dip', { sets: 1, progression: LINEAR });
     expect(after(assisted, at(20, 5)).loads).toEqual([17.5]);
-    expect(after(assisted, at(0, 5)).loads).toEqual([0]);
+    expect(after(assisted, at(0, 5))).toEqual({ loads: [0], reason: undefined });
     expect(after(dips, at(0, 5)).loads).toEqual([2.5]);
   });
 });

@@ -29,7 +29,7 @@ export function EffortField({ control, onPick, onSubmit }: Props): ReactElement 
             {t('player.set.effortHint')}
           </Text>
         </Row>
-        <Row wrap>
+        <Row wrap align="stretch">
           {USUAL_RPES.map((rpe) => (
             <Chip
               key={rpe}

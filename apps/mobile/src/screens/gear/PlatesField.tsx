@@ -33,7 +33,7 @@ export function PlatesField({ value, error, onChange }: Props): ReactElement {
           : undefined
       }
     >
-      <Row wrap role="group" aria-label={label}>
+      <Row wrap align="stretch" role="group" aria-label={label}>
         {offered.map((plate) => (
           <Chip
             key={plate}

@@ -1,52 +1,71 @@
 import type { Step } from '@rackside/domain/player';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { describeMuscles, FormCarousel } from '@/components/exercise';
-import { Text } from '@/components/ui';
+import { describeMuscles, FormCarousel, FormPicture } from '@/components/exercise';
+import { Column, Hero, Icon, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import type { Player } from './usePlayer';
 import { describeTurn, nameOf } from './wording';
 
-/** The header, the set card and the dock. The picture takes what is left, within limits. */
-const REST_OF_PLAYER_PX = 530;
+/** What the header, the set card and the dock take. The pictures get the height that is left. */
+const REST_OF_PLAYER_PX = 516;
 const REMARK_PX = 44;
-const HEIGHT = { min: 180, max: 320 };
-const LONGEST_HEADLINE_WORD = 9;
+const HEIGHT = { min: 200, max: 332 };
+const LONGEST_HEADLINE = 11;
 
-export function ExerciseHero({ player, step }: { player: Player; step: Step }): ReactElement {
+type Props = { player: Player; step: Step; isUnderBanner: boolean };
+
+/** The exercise with its form pictures. A short phone folds them, to keep the set in reach. */
+export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const { item } = step;
-  const remarks = [item.notes, item.reason].filter(Boolean).length;
-  const room =
-    useWindowDimensions().height - top - bottom - REST_OF_PLAYER_PX - remarks * REMARK_PX;
+  const room = useWindowDimensions().height - top - bottom - REST_OF_PLAYER_PX;
+  const [isAskedFor, setAskedFor] = useState(false);
+  const isUnfolded = isAskedFor || room >= HEIGHT.min;
 
+  const { item } = step;
   const exercise = player.exerciseOf(item.exerciseId);
   const name = nameOf(exercise, t);
-  const words = name.split(' ');
-  const isShort = words.length <= 2 && words.every(({ length }) => length <= LONGEST_HEADLINE_WORD);
   const place = { number: player.items.indexOf(item) + 1, of: player.items.length };
-
-  return (
-    <FormCarousel
-      key={item.exerciseId}
-      exercise={exercise}
-      height={Math.min(HEIGHT.max, Math.max(HEIGHT.min, room))}
-    >
+  const title = (
+    <>
       <Text variant="overline" tone="accent">
         {describeTurn(step, t) ?? t('player.exerciseOf', place)}
       </Text>
       <Text
         role="heading"
         aria-level={2}
-        variant={isShort ? 'headline' : 'title'}
+        variant={isUnfolded && name.length <= LONGEST_HEADLINE ? 'headline' : 'title'}
         numberOfLines={4}
       >
         {name}
       </Text>
+    </>
+  );
+
+  if (!isUnfolded) {
+    return (
+      <Touchable accessibilityHint={t('player.showForm')} onPress={() => setAskedFor(true)}>
+        <Hero gap="sm" style={styles.folded}>
+          <Column grow gap="none">
+            {title}
+          </Column>
+          <FormPicture exercise={exercise} size={52} />
+          <Icon name="chevron-down" tone="muted" />
+        </Hero>
+      </Touchable>
+    );
+  }
+
+  const remarks = [item.notes, item.reason, isUnderBanner].filter(Boolean).length;
+  const height = Math.min(HEIGHT.max, Math.max(HEIGHT.min, room - remarks * REMARK_PX));
+  return (
+    <FormCarousel key={item.exerciseId} exercise={exercise} height={height}>
+      {title}
       {exercise && (
         <Text variant="caption" tone="muted">
           {describeMuscles(exercise, t)}
@@ -55,3 +74,7 @@ export function ExerciseHero({ player, step }: { player: Player; step: Step }): 
     </FormCarousel>
   );
 }
+
+const styles = StyleSheet.create({
+  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+});

@@ -8,7 +8,7 @@ import {
 import type { Performance } from '@rackside/domain/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { describePlannedSet } from '@/components/set';
 import { Card, Column, Icon, Row, Tag, Text, type IconName, type Tone } from '@/components/ui';
@@ -21,6 +21,8 @@ import { LiftEntry } from './LiftEntry';
 import { TrainingMaxPrompt } from './TrainingMaxPrompt';
 import type { Player } from './usePlayer';
 import { describePlace, describeReason } from './wording';
+
+const NARROW_PX = 360;
 
 type Props = {
   player: Player;
@@ -40,6 +42,8 @@ export function SetCard({ player, step, lastTime, onComplete }: Props): ReactEle
   const earlier = counterpartOf(step, lastTime);
   const lift = openingLift(step, player.steps, earlier, player.gym);
   const restSec = restAfter(step, player.steps);
+  const rest = format.clock(restSec);
+  const isNarrow = useWindowDimensions().width < NARROW_PX;
   const earlierRpe = earlier?.rpe
     ? ` · ${t('common.rpe', { rpe: format.number(earlier.rpe) })}`
     : '';
@@ -56,7 +60,7 @@ export function SetCard({ player, step, lastTime, onComplete }: Props): ReactEle
             {restSec > 0 && (
               <Tag
                 icon="timer-outline"
-                label={t('player.rest.length', { rest: format.clock(restSec) })}
+                label={isNarrow ? rest : t('player.rest.length', { rest })}
               />
             )}
           </Row>
@@ -112,7 +116,7 @@ export function SetCard({ player, step, lastTime, onComplete }: Props): ReactEle
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Column grow gap="none">
+    <Column gap="none" style={styles.fact}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -136,4 +140,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
   heading: { gap: 0, marginRight: -spacing.sm, marginBottom: -spacing.sm },
   title: { rowGap: 0 },
+  fact: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

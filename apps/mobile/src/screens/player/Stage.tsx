@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 
+import { Banner } from '@/components/ui';
 import { useTrackRecords } from '@/hooks/usePerformances';
 import type { RunningRest } from '@/hooks/useRest';
 
@@ -7,10 +8,10 @@ import { CompleteSetSheet, type SheetOpener } from './CompleteSetSheet';
 import { ExerciseHero } from './ExerciseHero';
 import { NextSetCard } from './NextSetCard';
 import { NoSetsLeft } from './NoSetsLeft';
-import { RecordBanner } from './RecordBanner';
 import { RestHero } from './RestHero';
 import { SetCard } from './SetCard';
 import type { Player } from './usePlayer';
+import { useRecordNews } from './useRecordNews';
 
 type Props = { player: Player; rest: RunningRest | null; onFinish: () => void };
 
@@ -18,6 +19,7 @@ type Props = { player: Player; rest: RunningRest | null; onFinish: () => void };
 export function Stage({ player, rest, onFinish }: Props): ReactElement {
   const { current, log } = player;
   const sheet = useRef<SheetOpener>(null);
+  const record = useRecordNews(player);
   const exerciseIds = current?.group.map(({ exerciseId }) => exerciseId) ?? [];
   const { data: earlier, isPending } = useTrackRecords(
     log.session.athleteId,
@@ -28,7 +30,7 @@ export function Stage({ player, rest, onFinish }: Props): ReactElement {
 
   return (
     <>
-      <RecordBanner player={player} />
+      {record && <Banner tone="accent" icon="trophy" message={record} />}
       {!current && <NoSetsLeft player={player} onFinish={onFinish} />}
       {current && rest && (
         <>
@@ -38,7 +40,7 @@ export function Stage({ player, rest, onFinish }: Props): ReactElement {
       )}
       {current && !rest && (
         <>
-          <ExerciseHero player={player} step={current} />
+          <ExerciseHero player={player} step={current} isUnderBanner={record !== null} />
           {!isPending && (
             <SetCard
               key={current.item.id}

@@ -33,6 +33,12 @@ export function Workout({ log, rest, exerciseOf }: Props): ReactElement {
     page.current?.scrollTo({ y: 0, animated: false });
   }, [currentItemId, restStart]);
 
+  // Skipping all that was left leaves nothing to rest for.
+  const isRestIdle = rest !== null && player.current === null;
+  useEffect(() => {
+    if (isRestIdle) setRest(null);
+  }, [isRestIdle, setRest]);
+
   function finish(): void {
     if (log.sets.length === 0) return discard();
     setRest(null);
