@@ -6,6 +6,9 @@ import { saveSql, selectSql } from './rows.sql';
 import { perTable, SYNCED_TABLES, TABLE_NAMES } from './syncedTables';
 import { sqlName } from './wire.sql';
 
+/** More than a push can hold. It bounds the memory that a large assignment or import takes. */
+const MAX_ROWS_PER_STATEMENT = 1000;
+
 const SAVE = perTable(saveSql);
 const SELECT = perTable(selectSql);
 
@@ -58,14 +61,16 @@ export async function runSave(db: Queryable, text: string, rows: StoredRow[]): P
 
 /**
  * Writes rows so that devices pull them, with one statement for each table. Each
- * row has to be new, or later than the stored one.
+ * row has to be new or later than the stored one, or else the transaction is undone and run again.
  */
-export async function saveRows(db: Queryable, rows: readonly StoredRow[]): Promise<void> {
+export async function saveRows(tx: Queryable, rows: readonly StoredRow[]): Promise<void> {
   const byTable = groupBy(rows, (stored) => stored.table);
   for (const table of TABLE_NAMES) {
-    const ofTable = byTable.get(table);
-    const unsaved = ofTable ? await runSave(db, SAVE[table], ofTable) : [];
-    if (unsaved.length > 0) throw new LostRace(`Rows of ${table} changed meanwhile`);
+    const waiting = byTable.get(table) ?? [];
+    while (waiting.length > 0) {
+      const unsaved = await runSave(tx, SAVE[table], waiting.splice(0, MAX_ROWS_PER_STATEMENT));
+      if (unsaved.length > 0) throw new LostRace(`Rows of ${table} changed meanwhile`);
+    }
   }
 }
 

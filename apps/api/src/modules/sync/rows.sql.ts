@@ -24,19 +24,23 @@ const insertSelect = (table: string, values: Values): string =>
 const overwrite = (values: Values): string =>
   `do update set ${Object.keys(values).map((column) => `${column} = excluded.${column}`)}`;
 
+/** No join, because the planner expects a hundred rows and an assignment sends many thousands. */
 function replaceChildren(field: string, { name, parent, fields }: ChildTable): string {
   const values = valuesFrom('child', fields);
   return `,
     ${name}_written as (
       ${insertSelect(name, { [parent]: 'sent.id', position: 'child.ordinality', ...values })}
-      from sent join saved using (id),
+      from sent,
         rows from (json_to_recordset(sent."${field}") as (${recordOf(fields)})) with ordinality child
       on conflict (${parent}, position) ${overwrite(values)}
     ),
     ${name}_trimmed as (
-      delete from ${name} child using sent join saved using (id)
-      where child.${parent} = any(array(select id from saved)) and child.${parent} = sent.id
-        and child.position > json_array_length(sent."${field}")
+      delete from ${name} where ctid = any(array(
+        select unnest(array(
+          select ctid from ${name}
+          where ${parent} = sent.id and position > json_array_length(sent."${field}")
+        )) from sent
+      ))
     )`;
 }
 
