@@ -1,6 +1,5 @@
 import { NIL } from 'uuid';
 
-import { detachUser } from '../src/modules/links/departure.service';
 import {
   aComment,
   anAssignment,
@@ -44,6 +43,18 @@ test('a look-up forgives how the ID is typed, and finds only coaches', async () 
     });
   }
   await expect(link(coach, coach)).rejects.toThrow('You cannot link to your own ID');
+});
+
+test('guessing IDs is cut off, on every route that takes one', async () => {
+  let status = 400;
+  for (let guesses = 0; guesses < 50 && status === 400; guesses++) {
+    ({ status } = await lookUp(athlete, 'ZZZZZZZZ'));
+  }
+  expect(status).toBe(429);
+  await expect(link(athlete, coach)).rejects.toThrow('429');
+  expect((await athlete.send('GET', '/routine-shares/ZZZZZZZZ')).status).toBe(429);
+  const copy = { routineId: athlete.id };
+  expect((await athlete.send('POST', '/routine-shares/ZZZZZZZZ/copy', copy)).status).toBe(429);
 });
 
 test('linking twice, even at once, makes one link that both ends pull', async () => {
@@ -106,11 +117,7 @@ test('after unlinking, a fresh device has all it needs to play the program', asy
 });
 
 describe('when an account is deleted', () => {
-  const deleteAccount = ({ id }: TestUser): Promise<unknown> =>
-    server.database.transaction(async (tx) => {
-      await detachUser(tx, { clock: () => new Date() }, id);
-      await tx.query('delete from users where id = $1', [id]);
-    });
+  const deleteAccount = (user: TestUser) => user.call('DELETE', '/account', { confirm: 'DELETE' });
 
   test("a client keeps their training, and their devices drop the coach's id", async () => {
     await link(athlete, coach);

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { SOCKET_UNAUTHORIZED } from '@rackside/domain/sync';
+import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@rackside/domain/sync';
+import { WebSocket } from 'ws';
 
 import {
   aRoutine,
@@ -98,4 +100,25 @@ test('a server that loses its listener drops its sockets, and then listens again
   const socket = await reconnect();
   await athlete.save([upsert('routines', aRoutine(athlete))]);
   expect(await socket.nextChange()).toEqual({ type: 'changed', athleteId: athlete.id });
+});
+
+test('a socket gets a heartbeat as a message, and is dropped if it ignores the ping', async () => {
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const second = await startServer({ database: server.database });
+  const [beat] = intervals.mock.calls.find(([, delay]) => delay === HEARTBEAT_MS)!;
+  intervals.mockRestore();
+
+  try {
+    const socket = new WebSocket(`${second.url}/realtime`, { autoPong: false });
+    const nextMessage = async (): Promise<string> => String((await once(socket, 'message'))[0]);
+    socket.on('open', () => socket.send(JSON.stringify({ token: athlete.token })));
+    while (!(await nextMessage()).includes('ready'));
+
+    beat();
+    expect(await nextMessage()).toBe('{"type":"heartbeat"}');
+    beat();
+    await once(socket, 'close');
+  } finally {
+    await second.stop();
+  }
 });
