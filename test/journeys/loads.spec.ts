@@ -3,6 +3,7 @@ import { templateBySlug } from '@rackside/domain/library';
 import type { SetTarget } from '@rackside/domain/routine';
 
 import { aWeighIn, expect, link, signIn, test, upsert } from '../support';
+import { chooseFromMenu } from '../support/calendar';
 import {
   button,
   completeSet,
@@ -25,11 +26,6 @@ const working = (...targets: Partial<SetTarget>[]) => ({
 });
 const plates = (page: Page): Locator => page.getByRole('group', { name: 'Plates' });
 const AT_75_PERCENT = [doing('back-squat', working({ reps: 5, percentOfMax: 75 }))];
-
-async function choose(page: Page, exercise: string, option: string): Promise<void> {
-  await button(page, `Options for ${exercise}`).click();
-  await button(sheet(page), option).click();
-}
 
 async function pick(page: Page, exercise: string): Promise<void> {
   await sheet(page).getByRole('searchbox').fill(exercise);
@@ -164,12 +160,12 @@ test('the Player bends: add and skip a set, swap, and jump', async ({ page, athl
     doing('bench-press'),
     doing('barbell-row'),
   ]);
-  await choose(page, 'Back squat', 'Add set');
+  await chooseFromMenu(page, 'Back squat', 'Add set');
   await expect(heading(page, 'Set 1 of 4')).toBeVisible();
-  await choose(page, 'Back squat', 'Skip this set');
+  await chooseFromMenu(page, 'Back squat', 'Skip this set');
   await expect(heading(page, 'Set 2 of 4')).toBeVisible();
 
-  await choose(page, 'Back squat', 'Swap exercise');
+  await chooseFromMenu(page, 'Back squat', 'Swap exercise');
   await pick(page, 'Front squat');
   await expect(heading(page, 'Front squat')).toBeVisible();
   await completeSet(page, { Load: '70' });
@@ -177,7 +173,7 @@ test('the Player bends: add and skip a set, swap, and jump', async ({ page, athl
 
   await button(page, 'All exercises').click();
   await button(sheet(page), /^Barbell row/).click();
-  await choose(page, 'Barbell row', 'Skip exercise');
+  await chooseFromMenu(page, 'Barbell row', 'Skip exercise');
   await expect(heading(page, 'Front squat')).toBeVisible();
   await expect(page.getByText('1 of 6 sets done')).toBeVisible();
   await expectOnServer(athlete, [{ exerciseId: templateBySlug('front-squat').id, load: 70 }]);

@@ -1,22 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { addDays } from '@rackside/domain/calendar';
 import { templateBySlug } from '@rackside/domain/library';
 import { countingSets, type SetLog } from '@rackside/domain/session';
 
-import {
-  anItem,
-  aRoutine,
-  aSession,
-  aSet,
-  aWorkout,
-  upsert,
-  type TestUser,
-} from '../../apps/api/test/support';
+import { anItem, aRoutine, aWorkout, upsert, type TestUser } from '../../apps/api/test/support';
+import { todayInUtc } from './calendar';
+import { daysAgo, saveSession } from './progress';
 import { signIn } from './steps';
 
 type Item = ReturnType<typeof anItem>;
-
-const today = (): string => new Date().toISOString().slice(0, 10);
 
 export const doing = (slug: string, fields?: Partial<Item>): Item =>
   anItem({ exerciseId: templateBySlug(slug).id, ...fields });
@@ -38,7 +29,7 @@ export async function planToday(athlete: TestUser, items: Item[], name = 'Lower 
   });
   await athlete.save([
     upsert('routines', routine),
-    upsert('scheduledWorkouts', aWorkout(routine, { date: today() })),
+    upsert('scheduledWorkouts', aWorkout(routine, { date: todayInUtc() })),
   ]);
 }
 
@@ -47,10 +38,11 @@ export async function liftedLastWeek(
   slug: string,
   lifts: Partial<SetLog>[],
 ): Promise<void> {
-  const session = aSession(athlete, { date: addDays(today(), -7) });
-  const exerciseId = templateBySlug(slug).id;
-  const sets = lifts.map((lift, at) => aSet(session, { exerciseId, setNo: at + 1, ...lift }));
-  await athlete.save([upsert('sessions', session), ...sets.map((set) => upsert('setLogs', set))]);
+  await saveSession(
+    athlete,
+    { date: daysAgo(7) },
+    lifts.map(({ load = 100, reps = 5, ...rest }) => [slug, load, reps, rest]),
+  );
 }
 
 export async function startPlaying(page: Page, athlete: TestUser, items: Item[]): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Step } from '@rackside/domain/player';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,8 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
   const room = useWindowDimensions().height - top - bottom - REST_OF_PLAYER_PX;
   const [isAskedFor, setAskedFor] = useState(false);
   const isUnfolded = isAskedFor || room >= HEIGHT.min;
+  // The carousel is the dearest thing to mount, so the set is drawn a frame ahead of it.
+  const isCarouselDue = useDeferredValue(true, false);
 
   const { item } = step;
   const exercise = player.exerciseOf(item.exerciseId);
@@ -63,6 +65,7 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
 
   const remarks = [item.notes, item.reason, isUnderBanner].filter(Boolean).length;
   const height = Math.min(HEIGHT.max, Math.max(HEIGHT.min, room - remarks * REMARK_PX));
+  if (!isCarouselDue) return <Hero style={{ height }} />;
   return (
     <FormCarousel key={item.exerciseId} exercise={exercise} height={height}>
       {title}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
-import { useRest } from '@/hooks/useRest';
 import { useActiveSession } from '@/hooks/useSessionLogs';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useUser } from '@/hooks/useUser';
@@ -15,10 +14,9 @@ export function PlayerScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: log, error, refetch } = useActiveSession(useUser().id);
   const exercises = useExercises();
-  const rest = useRest();
 
-  if (log && !exercises.isLoading && rest !== undefined) {
-    return <Workout key={log.session.id} log={log} rest={rest} exerciseOf={exercises.byId} />;
+  if (log && !exercises.isLoading) {
+    return <Workout key={log.session.id} log={log} exerciseOf={exercises.byId} />;
   }
   return (
     <Screen back title={t('common.workout')}>

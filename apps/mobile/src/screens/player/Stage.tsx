@@ -1,8 +1,9 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import { useTrackRecords } from '@/hooks/usePerformances';
-import type { RunningRest } from '@/hooks/useRest';
+import { useRest, useSetRest } from '@/hooks/useRest';
 
 import { CompleteSetSheet, type SheetOpener } from './CompleteSetSheet';
 import { ExerciseHero } from './ExerciseHero';
@@ -13,20 +14,29 @@ import { SetCard } from './SetCard';
 import type { Player } from './usePlayer';
 import { useRecordNews } from './useRecordNews';
 
-type Props = { player: Player; rest: RunningRest | null; onFinish: () => void };
+type Props = { player: Player; page: RefObject<ScrollView | null>; onFinish: () => void };
 
 /** What the athlete is doing now: lifting, resting, or done. */
-export function Stage({ player, rest, onFinish }: Props): ReactElement {
-  const { current, log } = player;
+export function Stage({ player, page, onFinish }: Props): ReactElement {
+  const { current } = player;
+  const { session } = player.log;
+  const rest = useRest();
+  const setRest = useSetRest();
   const sheet = useRef<SheetOpener>(null);
   const record = useRecordNews(player);
   const exerciseIds = current?.group.map(({ exerciseId }) => exerciseId) ?? [];
-  const { data: earlier, isPending } = useTrackRecords(
-    log.session.athleteId,
-    exerciseIds,
-    log.session,
-  );
+  const { data: earlier, isPending } = useTrackRecords(session.athleteId, exerciseIds, session);
   const lastTime = current ? earlier?.[current.item.exerciseId]?.recent.at(-1) : undefined;
+
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [page, current?.item.id, rest?.startedAt]);
+
+  // Skipping all that was left leaves nothing to rest for.
+  const isRestIdle = Boolean(rest) && !current;
+  useEffect(() => {
+    if (isRestIdle) setRest(null);
+  }, [isRestIdle, setRest]);
 
   return (
     <>

@@ -1,13 +1,13 @@
 import type { SessionLog } from '@rackside/domain/session';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Button, Screen } from '@/components/ui';
 import type { Exercises } from '@/hooks/useExercises';
-import { useSetRest, type RunningRest } from '@/hooks/useRest';
+import { useSetRest } from '@/hooks/useRest';
 
 import { CompletedSets } from './CompletedSets';
 import { ProgressDock } from './ProgressDock';
@@ -16,28 +16,16 @@ import { Stage } from './Stage';
 import { useDiscardWorkout } from './useDiscardWorkout';
 import { usePlayer } from './usePlayer';
 
-type Props = { log: SessionLog; rest: RunningRest | null; exerciseOf: Exercises['byId'] };
+type Props = { log: SessionLog; exerciseOf: Exercises['byId'] };
 
-export function Workout({ log, rest, exerciseOf }: Props): ReactElement {
+export function Workout({ log, exerciseOf }: Props): ReactElement {
   const { t } = useTranslation();
   const player = usePlayer(log, exerciseOf);
+  const page = useRef<ScrollView>(null);
   const setRest = useSetRest();
   const discard = useDiscardWorkout(log);
   // A browser may refuse the lock, and then there is none to release.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  const page = useRef<ScrollView>(null);
-  const currentItemId = player.current?.item.id;
-  const restStart = rest?.startedAt;
-  useEffect(() => {
-    page.current?.scrollTo({ y: 0, animated: false });
-  }, [currentItemId, restStart]);
-
-  // Skipping all that was left leaves nothing to rest for.
-  const isRestIdle = rest !== null && player.current === null;
-  useEffect(() => {
-    if (isRestIdle) setRest(null);
-  }, [isRestIdle, setRest]);
 
   function finish(): void {
     if (log.sets.length === 0) return discard();
@@ -61,7 +49,7 @@ export function Workout({ log, rest, exerciseOf }: Props): ReactElement {
       }
       footer={player.steps.length > 0 && <ProgressDock player={player} onDiscard={discard} />}
     >
-      <Stage player={player} rest={rest} onFinish={finish} />
+      <Stage player={player} page={page} onFinish={finish} />
       <CompletedSets player={player} />
     </Screen>
   );
