@@ -1,5 +1,5 @@
 import type { Tracking } from '../exercise';
-import { asksTheSame, type SetTarget, type TargetKind } from '../routine';
+import { asksTheSame, hardSets, type SetTarget, type TargetKind } from '../routine';
 import { fromKg, roundTo, type Unit } from '../units';
 
 export type PrintOptions = {
@@ -47,17 +47,23 @@ export function printIntensity(target: SetTarget, options: PrintOptions): string
   return joined([printLoad(target, options), target.rpe ? `RPE ${number(target.rpe)}` : ''], ' ');
 }
 
-/** A short form for tight places, without warm-ups: `5/3/1+ @ 95%` names only the top set's load. */
+/**
+ * A short form for tight places, without warm-ups. Sets that climb are `5/3/1+ to 95%`. Of any
+ * other mix it names the top set and trails off: `1×3 @ RPE 8…`.
+ */
 export function summarizeSets(sets: readonly SetTarget[], options: PrintOptions): string {
-  const working = sets.filter(({ kind }) => kind !== 'warmup');
-  const runs = runsOf(working.length > 0 ? working : sets);
-  const [first] = runs;
-  if (!first) return '';
-  if (runs.length === 1) return printRun(first, options, true);
+  const hard = hardSets(sets);
+  const shown = hard.length > 0 ? hard : sets;
+  const runs = runsOf(shown);
+  if (runs.length <= 1) return printSets(shown, options);
 
   const top = runs.reduce((best, run) => (heft(run.target) > heft(best.target) ? run : best));
-  const efforts = runs.flatMap(({ count, target }) => Array(count).fill(printEffort(target)));
-  return joined([summarizeEfforts(efforts), printIntensity(top.target, options)], ' @ ');
+  const intensity = printIntensity(top.target, options);
+  const efforts = summarizeEfforts(shown.map(printEffort));
+  const isLevel = shown.every((set) => printIntensity(set, options) === intensity);
+  if (efforts && isLevel) return joined([efforts, intensity], ' @ ');
+  if (efforts && top === runs.at(-1)) return `${efforts} to ${intensity}`;
+  return `${printRun(top, options, true)}…`;
 }
 
 export function runsOf(sets: readonly SetTarget[]): SetRun[] {
@@ -76,10 +82,10 @@ function printRun({ count, target }: SetRun, options: PrintOptions, withCount: b
   return KIND_PREFIX[target.kind] + joined([sets, printIntensity(target, options)], ' @ ');
 }
 
-function summarizeEfforts(efforts: string[]): string {
-  if (efforts.includes('')) return printCount(efforts.length);
+function summarizeEfforts(efforts: string[]): string | null {
+  if (efforts.includes('')) return null;
   if (new Set(efforts).size === 1) return `${efforts.length}×${efforts[0]}`;
-  return efforts.length <= 4 ? efforts.join('/') : printCount(efforts.length);
+  return efforts.length <= 4 ? efforts.join('/') : null;
 }
 
 function printLoad(target: SetTarget, options: PrintOptions): string {

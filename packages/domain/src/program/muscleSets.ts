@@ -1,6 +1,6 @@
 import { muscleShares, type ExerciseTraits } from '../analytics';
 import type { Muscle } from '../exercise';
-import { setsOf } from '../routine';
+import { hardSets, setsOf } from '../routine';
 import type { SlotContent } from './outline';
 
 export type MuscleSets = { muscle: Muscle; sets: number };
@@ -13,10 +13,10 @@ export function setsPerMuscle(
   const totals = new Map<Muscle, number>();
   for (const item of workouts.flatMap(({ routine }) => routine.items)) {
     const exercise = exerciseOf(item.exerciseId);
-    const hardSets = setsOf(item).filter(({ kind }) => kind !== 'warmup').length;
-    if (!exercise || hardSets === 0) continue;
+    const count = hardSets(setsOf(item)).length;
+    if (!exercise || count === 0) continue;
     for (const [muscle, share] of muscleShares(exercise)) {
-      totals.set(muscle, (totals.get(muscle) ?? 0) + hardSets * share);
+      totals.set(muscle, (totals.get(muscle) ?? 0) + count * share);
     }
   }
   return [...totals].map(([muscle, sets]) => ({ muscle, sets })).sort((a, b) => b.sets - a.sets);

@@ -9,6 +9,11 @@ export function setsOf({ sets, reps, load, targets }: Prescription): SetTarget[]
   return targets ?? Array.from({ length: sets }, () => ({ kind: 'working', reps, load }));
 }
 
+/** All but the warm-ups. */
+export function hardSets(sets: readonly SetTarget[]): SetTarget[] {
+  return sets.filter(({ kind }) => kind !== 'warmup');
+}
+
 export type RoutineSize = { exercises: number; sets: number; minutes: number };
 
 /** `minutes` is an estimate, to the nearest five. */

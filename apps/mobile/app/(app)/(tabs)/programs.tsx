@@ -1,1 +1,12 @@
-export { ProgramsScreen as default } from '@/screens/programs/ProgramsScreen';
+import type { ReactElement } from 'react';
+
+import { CoachOnly } from '@/components/coaching';
+import { ProgramsScreen } from '@/screens/programs/ProgramsScreen';
+
+export default function ProgramsRoute(): ReactElement {
+  return (
+    <CoachOnly>
+      <ProgramsScreen />
+    </CoachOnly>
+  );
+}

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { spacing } from '@/theme';
 
 type Props = {
   items: RoutineContent['items'];
@@ -28,9 +27,11 @@ export function RoutineLines({ items, exerciseOf, maxLines }: Props): ReactEleme
       {shown.map((item, index) => {
         const exercise = exerciseOf(item.exerciseId);
         return (
-          <Row key={index} wrap gap="none" justify="space-between" style={styles.line}>
-            <Text variant="caption" numberOfLines={1}>
-              {labels[index] && <Text variant="captionStrong" tone="accent">{`${labels[index]} `}</Text>}
+          <Row key={index} align="flex-start">
+            <Text grow variant="caption" numberOfLines={maxLines && 1}>
+              {labels[index] && (
+                <Text variant="captionStrong" tone="accent">{`${labels[index]} `}</Text>
+              )}
               {exercise?.name}
             </Text>
             <Text variant="captionStrong" align="right" style={styles.sets}>
@@ -49,6 +50,5 @@ export function RoutineLines({ items, exerciseOf, maxLines }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.sm },
-  sets: { marginLeft: 'auto' },
+  sets: { flexShrink: 0, maxWidth: '68%' },
 });

@@ -11,10 +11,13 @@ export function WeekDots({ dayIndexes }: { dayIndexes: readonly number[] }): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row>
+    <Row wrap>
       <Row aria-hidden gap="xs">
         {slotsOfWeek(1).map(({ dayIndex }) => (
-          <View key={dayIndex} style={[styles.day, dayIndexes.includes(dayIndex) && styles.training]} />
+          <View
+            key={dayIndex}
+            style={[styles.day, dayIndexes.includes(dayIndex) && styles.training]}
+          />
         ))}
       </Row>
       <Text variant="captionStrong">{t('programs.daysAWeek', { count: dayIndexes.length })}</Text>

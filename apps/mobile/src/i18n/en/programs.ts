@@ -77,7 +77,7 @@ export const programs = {
   copyWeek: {
     action: 'Copy week forward',
     title: 'Copy week {{week}} forward',
-    subtitle: 'Each copy can be a step on from the week before it.',
+    subtitle: 'The steps add up week by week.',
     through: 'Through week',
     load: 'Load step ({{unit}})',
     percent: 'Percentage step',

@@ -61,6 +61,7 @@ export const routines = {
     addExercises: 'Add exercises',
     needsExercise: 'Add at least one exercise',
     full: 'A routine can have at most {{count}} exercises',
+    hasMistake: 'The sets need correcting',
     collapse: 'Collapse',
     expand: 'Expand',
     save: 'Save routine',
@@ -89,11 +90,7 @@ export const routines = {
     gone: { title: 'This routine is gone', message: 'It was deleted, perhaps on another device.' },
     locked: {
       title: 'You can’t edit this routine',
-      message: 'A coach can edit only the routines that they gave to a linked client.',
-    },
-    unreachable: {
-      title: 'This client isn’t on this device yet',
-      message: 'Connect to the internet to load their routines.',
+      message: 'A coach can edit only the routines that they gave to the client.',
     },
   },
   sets: {

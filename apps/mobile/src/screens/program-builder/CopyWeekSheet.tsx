@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { printSets } from '@rackside/domain/notation';
 import { workoutsOfWeek, type Outline, type WeekCopy } from '@rackside/domain/program';
 import {
+  hardSets,
   OVERLOAD_RANGE,
   overloadItem,
   PLATE_STEP,
@@ -17,6 +18,7 @@ import { z } from 'zod';
 import { Banner, Button, Card, FormStepper, Row, Sheet, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsDesk } from '@/theme';
 
 const stepRule = (rule: typeof numberIn): z.ZodType<number, string> =>
   typedNumber(rule('The step', OVERLOAD_RANGE).nullable()).transform((step) => step ?? 0);
@@ -32,6 +34,7 @@ export function CopyWeekSheet({ outline, week, onCopy, onClose }: Props): ReactE
   const { t } = useTranslation();
   const { unit } = useFormat();
   const { byId } = useExercises();
+  const isDesk = useIsDesk();
   const laterWeeks = { min: week + 1, max: RANGES.weeks.max };
   const rule = z
     .object({
@@ -80,6 +83,7 @@ export function CopyWeekSheet({ outline, week, onCopy, onClose }: Props): ReactE
           {...shared}
           {...laterWeeks}
           name="throughWeek"
+          autoFocus={isDesk}
           label={t('programs.copyWeek.through')}
         />
         <FormStepper
@@ -113,11 +117,8 @@ function StepPreview({ outline, copy }: { outline: Outline; copy: WeekCopy }): R
 
   function setsIn(week: number, item: RoutineItem): string {
     const tracking = copy.trackingOf(item.exerciseId);
-    return printSets(setsOf(overloadItem(item, tracking, copy.step, week - copy.week)), {
-      unit,
-      number,
-      tracking,
-    });
+    const stepped = overloadItem(item, tracking, copy.step, week - copy.week);
+    return printSets(hardSets(setsOf(stepped)), { unit, number, tracking });
   }
 
   const items = workoutsOfWeek(outline, copy.week).flatMap(({ routine }) => routine.items);

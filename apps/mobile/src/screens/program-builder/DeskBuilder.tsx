@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button, Column, Divider, Row, Screen, Text } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -55,16 +55,18 @@ function KeyHints(): ReactElement {
   return (
     <>
       <Divider />
-      <Row wrap gap="none" style={styles.hints}>
+      <View style={styles.hints}>
         {KEY_HINTS.map((hint) => (
           <Text key={hint} variant="caption" tone="muted">
             <Text variant="captionStrong">{t(`programs.builder.keys.${hint}.keys`)}</Text>{' '}
             {t(`programs.builder.keys.${hint}.does`)}
           </Text>
         ))}
-      </Row>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ hints: { columnGap: spacing.xl } });
+const styles = StyleSheet.create({
+  hints: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+});

@@ -1,7 +1,7 @@
 import { setsPerMuscle, workoutsOfWeek } from '@rackside/domain/program';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Meter, Row, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
@@ -24,12 +24,7 @@ export function MuscleSpread({ builder: { outline, cursor } }: { builder: Builde
       </Text>
     );
   return (
-    <Row
-      wrap
-      role="list"
-      aria-label={t('programs.builder.musclesOfWeek', cursor)}
-      style={styles.list}
-    >
+    <View role="list" aria-label={t('programs.builder.musclesOfWeek', cursor)} style={styles.list}>
       {totals.map(({ muscle, sets }) => (
         <Column key={muscle} role="listitem" gap="xs" style={isDesk ? styles.inStrip : styles.half}>
           <Row justify="space-between">
@@ -41,12 +36,12 @@ export function MuscleSpread({ builder: { outline, cursor } }: { builder: Builde
           <Meter fraction={sets / most} tone="neutral" />
         </Column>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { columnGap: spacing.lg, rowGap: spacing.sm },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
   half: { width: '46%' },
-  inStrip: { minWidth: 64 },
+  inStrip: { width: 112 },
 });

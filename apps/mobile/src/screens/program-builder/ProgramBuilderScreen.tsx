@@ -2,8 +2,10 @@ import type { Outline } from '@rackside/domain/program';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, goBack, Loaded, Screen } from '@/components/ui';
+import { Button, EmptyState, goBack, Loaded, LoadingState, Screen } from '@/components/ui';
+import { useFirstPull } from '@/hooks/useFirstPull';
 import { useOutline } from '@/hooks/usePrograms';
+import { useUser } from '@/hooks/useUser';
 import { useIsDesk } from '@/theme';
 
 import { BuilderSheets } from './BuilderSheets';
@@ -14,19 +16,24 @@ import { useBuilder } from './useBuilder';
 export function ProgramBuilderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const query = useOutline(id);
+  const hasEverything = useFirstPull(useUser().id);
   if (query.data) return <ProgramBuilder outline={query.data} />;
   return (
     <Screen back title={t('programs.builder.title')}>
       <Loaded query={query}>
-        {() => (
-          <EmptyState
-            icon="trash-outline"
-            title={t('programs.builder.gone.title')}
-            message={t('programs.builder.gone.message')}
-          >
-            <Button variant="secondary" label={t('common.back')} onPress={goBack} />
-          </EmptyState>
-        )}
+        {() =>
+          !hasEverything ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              icon="trash-outline"
+              title={t('programs.builder.gone.title')}
+              message={t('programs.builder.gone.message')}
+            >
+              <Button variant="secondary" label={t('common.back')} onPress={goBack} />
+            </EmptyState>
+          )
+        }
       </Loaded>
     </Screen>
   );

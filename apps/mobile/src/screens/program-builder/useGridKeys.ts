@@ -1,8 +1,9 @@
 import { workoutAt, type Slot } from '@rackside/domain/program';
 import type { RoutineContent } from '@rackside/domain/routine';
 import { RANGES } from '@rackside/domain/validation';
-import { useState, type KeyboardEvent } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NativeSyntheticEvent } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { toast } from '@/components/ui';
@@ -11,7 +12,9 @@ import { canCopyForward } from './BuilderControls';
 import type { Builder } from './useBuilder';
 
 /** The grid's keyboard. Command does what Ctrl does. */
-export function useGridKeys(builder: Builder): { onKeyDown: (event: KeyboardEvent) => void } {
+export function useGridKeys(builder: Builder): {
+  onKeyDown: (event: NativeSyntheticEvent<KeyboardEvent>) => void;
+} {
   const { t } = useTranslation();
   const [copied, setCopied] = useState<RoutineContent>();
   const { outline, cursor } = builder;
@@ -59,7 +62,7 @@ export function useGridKeys(builder: Builder): { onKeyDown: (event: KeyboardEven
 
   return {
     onKeyDown(event) {
-      const command = commandFor(event);
+      const command = commandFor(event.nativeEvent);
       if (!command) return;
       event.preventDefault();
       command();

@@ -10,7 +10,7 @@ import { spacing, themedStyles } from '@/theme';
 
 import { ItemFields } from './ItemFields';
 import type { ItemBinding } from './routineForm';
-import { currentSets } from './setsForm';
+import { typedSets } from './setsForm';
 import type { ItemList, ListedItem } from './useItemList';
 
 type Props = ItemBinding & {
@@ -37,12 +37,13 @@ export function ItemCard({
   const { unit, number } = useFormat();
   const name = exercise?.name ?? t('routines.editor.unknownExercise');
   const hasNext = index < list.items.length - 1;
-  const summary = (): string =>
-    printSets(currentSets(form.getValues(`items.${index}.sets`), unit), {
-      unit,
-      number,
-      tracking: exercise?.tracking,
-    });
+
+  function summary(): string {
+    const sets = typedSets(form.getValues(`items.${index}.sets`), unit);
+    return sets
+      ? printSets(sets, { unit, number, tracking: exercise?.tracking })
+      : t('routines.editor.hasMistake');
+  }
 
   return (
     <Card
@@ -108,7 +109,7 @@ export function ItemCard({
 
 const useStyles = themedStyles((colors) => ({
   card: { padding: 0 },
-  inSuperset: { borderColor: colors.accentText },
+  inSuperset: { borderLeftWidth: 4, borderLeftColor: colors.accentText },
   header: { paddingVertical: 10, paddingRight: spacing.xs },
   title: { paddingLeft: spacing.md },
   fields: { padding: spacing.md, paddingTop: 0 },

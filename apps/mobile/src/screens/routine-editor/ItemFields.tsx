@@ -12,7 +12,7 @@ import { NotationField } from './NotationField';
 import { NumberRow, type NumberCell } from './NumberRow';
 import { ProgressionFields } from './ProgressionFields';
 import type { ItemBinding } from './routineForm';
-import { currentSets, setsValues } from './setsForm';
+import { setsValues, typedSets } from './setsForm';
 
 /** `restsAfter` is false inside a superset, where rest comes only after the round. */
 type Props = ItemBinding & { restsAfter: boolean };
@@ -28,12 +28,14 @@ export function ItemFields({ form, index, restsAfter }: Props): ReactElement | n
   if (!item) return null;
 
   const { setBySet, tracking } = item.sets;
-  const sets = currentSets(item.sets, unit);
+  const typed = typedSets(item.sets, unit);
+  const sets = typed ?? item.sets.source;
   const hasRange = sets.some(({ repsMax }) => repsMax);
   const progresses = item.progression.kind !== 'off';
 
   async function toggleSetBySet(): Promise<void> {
-    const losesDetail = setBySet && !areStraightSets(sets);
+    if (!typed && !setBySet) return void form.trigger(`${path}.sets`);
+    const losesDetail = !typed || !areStraightSets(typed);
     const question = {
       title: t('routines.sets.simplify.title'),
       message: t('routines.sets.simplify.message'),

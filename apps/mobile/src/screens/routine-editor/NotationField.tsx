@@ -18,6 +18,7 @@ type Props = ItemBinding & { values: SetsValues; autoFocus: boolean };
 /** Quick entry: the typed sets, what was understood of them, and where understanding stopped. */
 export function NotationField({ form, index, values, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { unit } = useFormat();
   const path = `items.${index}.sets` as const;
   const {
@@ -43,7 +44,8 @@ export function NotationField({ form, index, values, autoFocus }: Props): ReactE
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        multiline
+        style={styles.entry}
         trailing={
           <IconButton
             icon="help-circle-outline"
@@ -82,5 +84,6 @@ function Pointer({ text, problem }: { text: string; problem: NotationProblem }):
 }
 
 const useStyles = themedStyles((colors) => ({
+  entry: { minHeight: 0 },
   culprit: { textDecorationLine: 'underline', backgroundColor: colors.dangerSoft },
 }));

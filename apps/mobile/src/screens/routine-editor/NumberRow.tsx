@@ -7,6 +7,8 @@ import { fonts, themedStyles } from '@/theme';
 
 import type { RoutineForm, RoutineValues } from './routineForm';
 
+const WIDEST_CELL = 170;
+
 export type NumberCell = {
   name: FieldPathByValue<RoutineValues, string>;
   label: string;
@@ -25,7 +27,7 @@ export function NumberRow({
   const state = useFormState({ control: form.control, name: cells.map(({ name }) => name) });
   return (
     <Column gap="xs">
-      <Row wrap align="flex-end">
+      <Row wrap align="flex-end" style={{ maxWidth: cells.length * WIDEST_CELL }}>
         {cells.map((cell) => (
           <Cell key={cell.label} form={form} {...cell} />
         ))}

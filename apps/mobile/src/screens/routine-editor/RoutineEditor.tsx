@@ -49,7 +49,11 @@ export function RoutineEditor({ stored, destination }: Props): ReactElement {
   const leave = useDiscardGuard(isDirty);
 
   const save = form.handleSubmit(
-    (written) => home.save(written).then(() => leave()),
+    async (written) => {
+      // Saving a coach's copy stops it following their program, so an unchanged one is left alone.
+      if (isDirty) await home.save(written);
+      leave();
+    },
     () => setCollapsed(false),
   );
   const swapped = list.items[picking?.swapIndex ?? -1];

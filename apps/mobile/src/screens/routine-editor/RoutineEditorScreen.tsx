@@ -10,8 +10,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, EmptyState, ErrorState, goBack, LoadingState, Screen } from '@/components/ui';
+import { ClientGate } from '@/components/coaching';
+import { Button, EmptyState, goBack, Loaded, LoadingState, Screen } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
+import { useFirstPull } from '@/hooks/useFirstPull';
 import { useFollowClient } from '@/hooks/useFollowClient';
 import { useRow } from '@/hooks/useRows';
 import { useUser } from '@/hooks/useUser';
@@ -28,12 +30,6 @@ export type RoutineEditorParams = { id: string } & Partial<
   Record<'athleteId' | 'date' | keyof typeof slotParams.shape, string>
 >;
 
-const OBSTACLE_ICONS = {
-  gone: 'trash-outline',
-  locked: 'lock-closed-outline',
-  unreachable: 'cloud-offline-outline',
-} as const;
-
 export function RoutineEditorScreen({
   id,
   athleteId,
@@ -46,42 +42,39 @@ export function RoutineEditorScreen({
   const isNew = id === 'new';
   const access = useFollowClient(ownerId);
   const query = useRow('routines', ownerId, isNew ? null : id);
-  const isLoading = useExercises(ownerId).isLoading || query.isPending || access === 'loading';
+  const isLoading = useExercises(ownerId).isLoading || query.isPending;
+  const hasEverything = useFirstPull(ownerId);
 
   // The editor keeps the routine that it opened, so that a delete from elsewhere loses no typing.
   const [opened, setOpened] = useState<Routine | null>(null);
   if (!opened && query.data?.deletedAt === null) setOpened(query.data);
 
-  function obstacle(): keyof typeof OBSTACLE_ICONS | null {
-    const isSomeoneElses = opened !== null && ownerId !== userId && opened.assignedBy !== userId;
-    if (access === 'noAccess' || isSomeoneElses) return 'locked';
-    if (access === 'unreachable') return 'unreachable';
-    return isNew || opened ? null : 'gone';
-  }
-
-  const reason = obstacle();
-  if (!isLoading && !reason) {
+  const isLocked = opened !== null && ownerId !== userId && opened.assignedBy !== userId;
+  if (access === 'ready' && !isLoading && !isLocked && (isNew || opened)) {
     const place = isNew && {
       date: dayField.safeParse(date).data,
       slot: slotParams.safeParse(slot).data,
     };
     return <RoutineEditor stored={opened} destination={{ ownerId, ...place }} />;
   }
+
+  const reason = isLocked ? 'locked' : 'gone';
+  const refusal = (
+    <EmptyState
+      icon={isLocked ? 'lock-closed-outline' : 'trash-outline'}
+      title={t(`routines.editor.${reason}.title`)}
+      message={t(`routines.editor.${reason}.message`)}
+    >
+      <Button variant="secondary" label={t('common.back')} onPress={goBack} />
+    </EmptyState>
+  );
   return (
     <Screen back title={t(isNew ? 'routines.new' : 'routines.editor.editTitle')}>
-      {query.error ? (
-        <ErrorState message={query.error.message} onRetry={query.refetch} />
-      ) : isLoading || !reason ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon={OBSTACLE_ICONS[reason]}
-          title={t(`routines.editor.${reason}.title`)}
-          message={t(`routines.editor.${reason}.message`)}
-        >
-          <Button variant="secondary" label={t('common.back')} onPress={goBack} />
-        </EmptyState>
-      )}
+      <ClientGate athleteId={ownerId}>
+        <Loaded query={query}>
+          {() => (isLoading || !hasEverything ? <LoadingState /> : refusal)}
+        </Loaded>
+      </ClientGate>
     </Screen>
   );
 }

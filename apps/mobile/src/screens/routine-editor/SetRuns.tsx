@@ -5,7 +5,7 @@ import { RANGES } from '@rackside/domain/validation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Icon, ListCard, Text, Touchable } from '@/components/ui';
+import { Column, Icon, ListCard, Row, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { layout, radius, spacing, themedStyles } from '@/theme';
 
@@ -48,14 +48,8 @@ export function SetRuns({ sets, tracking, onChange }: Props): ReactElement | nul
       <ListCard role="group" aria-label={t('routines.sets.understood')} style={styles.list}>
         {runs.map(({ start, from, to, name, target }) => {
           const words = describeTarget(target, tracking, format);
-          return (
-            <Touchable
-              key={start}
-              aria-label={t('routines.sets.edit', { sets: name, target: words })}
-              disabled={!onChange}
-              style={styles.line}
-              onPress={() => setEditedStart(start)}
-            >
+          const line = (
+            <>
               <Text variant="numeral" tone="muted" style={styles.span}>
                 {from === to ? from : `${from}–${to}`}
               </Text>
@@ -67,6 +61,22 @@ export function SetRuns({ sets, tracking, onChange }: Props): ReactElement | nul
                 )}
                 <Text variant="captionStrong">{words}</Text>
               </Column>
+            </>
+          );
+          if (!onChange)
+            return (
+              <Row key={start} style={styles.line}>
+                {line}
+              </Row>
+            );
+          return (
+            <Touchable
+              key={start}
+              aria-label={t('routines.sets.edit', { sets: name, target: words })}
+              style={styles.line}
+              onPress={() => setEditedStart(start)}
+            >
+              {line}
               <Icon name="chevron-forward" size={16} tone="muted" />
             </Touchable>
           );

@@ -95,7 +95,7 @@ export function setsRule(unit: Unit): z.ZodType<SetTarget[], SetsValues> {
   });
 }
 
-/** The sets as they stand or, while a field holds a mistake, as they last stood. */
-export function currentSets(values: SetsValues, unit: Unit): SetTarget[] {
-  return setsRule(unit).safeParse(values).data ?? values.source;
+/** `undefined` while a field holds a mistake. */
+export function typedSets(values: SetsValues, unit: Unit): SetTarget[] | undefined {
+  return setsRule(unit).safeParse(values).data;
 }

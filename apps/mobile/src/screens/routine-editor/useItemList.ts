@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useUser';
 import { newId } from '@/services/ids';
 
 import { itemValues, type ItemValues, type RoutineForm } from './routineForm';
-import { currentSets, setsValues, usualSets } from './setsForm';
+import { setsValues, typedSets, usualSets } from './setsForm';
 
 export type ListedItem = Pick<ItemValues, 'id' | 'exerciseId' | 'linkedToNext'> & {
   supersetLabel: string | null;
@@ -72,10 +72,14 @@ export function useItemList({ control, getValues, setValue }: RoutineForm): Item
     },
     swap(index, { id, tracking }) {
       const before = getValues(`items.${index}.sets`);
-      const isCountedAlike = (before.tracking === 'timed') === (tracking === 'timed');
-      const sets = isCountedAlike ? currentSets(before, units) : usualSets(tracking);
-      setValue(`items.${index}.sets`, setsValues(sets, tracking, units));
       setValue(`items.${index}.exerciseId`, id, { shouldDirty: true });
+      if (tracking === before.tracking) return;
+
+      // A load means something else on another kind of exercise, and reps are no use on a timed one.
+      const keepsReps = tracking !== 'timed' && before.tracking !== 'timed';
+      const sets = (keepsReps && typedSets(before, units)) || usualSets(tracking);
+      const unloaded = sets.map((set) => ({ ...set, load: null }));
+      setValue(`items.${index}.sets`, setsValues(unloaded, tracking, units));
     },
   };
 }
