@@ -1,24 +1,15 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { DataProvider } from '@/hooks/DataProvider';
-import { ServicesContext } from '@/hooks/useServices';
-import type { Services } from '@/services/services.types';
-import { ThemeProvider } from '@/theme';
+import { Providers } from './Providers';
+import type { Services } from './services/services.types';
 
 const routes = require.context('../app');
 
 export function App({ services }: { services: Services }): ReactElement {
   return (
-    <ServicesContext value={services}>
-      <ThemeProvider>
-        <DataProvider>
-          <GestureHandlerRootView>
-            <ExpoRoot context={routes} />
-          </GestureHandlerRootView>
-        </DataProvider>
-      </ThemeProvider>
-    </ServicesContext>
+    <Providers services={services}>
+      <ExpoRoot context={routes} />
+    </Providers>
   );
 }

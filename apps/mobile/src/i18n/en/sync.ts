@@ -3,7 +3,6 @@ import type { TableName } from '@rackside/domain/sync';
 export const sync = {
   title: 'Sync status',
   now: 'Sync now',
-  retryFailed: 'Retry failed records',
   headline: {
     stuck_one: '{{count}} record did not sync',
     stuck_other: '{{count}} records did not sync',
@@ -30,10 +29,9 @@ export const sync = {
   dependents_other: '{{count}} more records are waiting on this one.',
   discard: {
     action: 'Discard',
-    title_one: 'Discard this record?',
-    title_other: 'Discard {{count}} records?',
-    message_one: 'This change is only on this device, and will be lost.',
-    message_other: 'This change and those waiting on it are only on this device, and will be lost.',
+    title: 'Discard this record?',
+    message:
+      'It is only on this device, so it will be lost, along with any record that belongs to it.',
   },
   record: {
     users: 'Settings',

@@ -3,29 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { summarizeSync } from '@/components/sync/summarizeSync';
-import {
-  Button,
-  Card,
-  Column,
-  FieldError,
-  IconTile,
-  Row,
-  Screen,
-  Section,
-  Text,
-  toast,
-} from '@/components/ui';
+import { Button, Card, Column, IconTile, Row, Screen, Section, Text, toast } from '@/components/ui';
 import { useOnlineCall } from '@/hooks/useApi';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { checkHealth } from '@/services/api/health';
 
 import { RecordList } from './RecordList';
-import { RejectedRecord } from './RejectedRecord';
+import { StuckRecord } from './StuckRecord';
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
   const status = useSyncStatus();
   const { pending, failed, rejections, retry, discard } = status;
+  const [firstFailed, ...laterFailed] = failed;
   const { icon, tone, headline, advice } = summarizeSync(status);
   const callServer = useOnlineCall();
   const syncNow = useMutation({
@@ -46,29 +36,35 @@ export function SyncStatusScreen(): ReactElement {
           </Column>
         </Row>
         <Button
-          variant={failed.length > 0 ? 'primary' : 'quiet'}
+          variant="quiet"
           icon="sync-outline"
-          label={t(failed.length > 0 ? 'sync.retryFailed' : 'sync.now')}
+          label={t('sync.now')}
           busy={syncNow.isPending}
           onPress={() => syncNow.mutate()}
         />
       </Card>
       {rejections.length > 0 && (
         <Section title={t('sync.rejected')}>
-          {rejections.map((rejection) => (
-            <RejectedRecord
-              key={rejection.item.id}
-              {...rejection}
+          {rejections.map(({ item, dependents }) => (
+            <StuckRecord
+              key={item.id}
+              item={item}
+              heldBack={dependents.length}
               onRetry={retry}
               onDiscard={discard}
             />
           ))}
         </Section>
       )}
-      {failed.length > 0 && (
+      {firstFailed && (
         <Section title={t('sync.failed')}>
-          <FieldError message={failed[0]?.message ?? undefined} />
-          <RecordList items={failed} />
+          <StuckRecord
+            item={firstFailed}
+            heldBack={laterFailed.length}
+            onRetry={retry}
+            onDiscard={discard}
+          />
+          {laterFailed.length > 0 && <RecordList items={laterFailed} />}
         </Section>
       )}
       {pending.length > 0 && (

@@ -2,21 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, confirm, FieldError, Row, Text } from '@/components/ui';
-import type { Rejection } from '@/hooks/useSyncStatus';
+import type { OutboxItem } from '@/hooks/useSyncStatus';
 
 import { useDescribeRecord } from './useDescribeRecord';
 
-type Props = Rejection & { onRetry: (itemId: string) => void; onDiscard: (itemId: string) => void };
+type Props = {
+  item: OutboxItem;
+  /** How many other records cannot be sent before this one. */
+  heldBack: number;
+  onRetry: (itemId: string) => void;
+  onDiscard: (itemId: string) => void;
+};
 
-export function RejectedRecord({ item, dependents, onRetry, onDiscard }: Props): ReactElement {
+export function StuckRecord({ item, heldBack, onRetry, onDiscard }: Props): ReactElement {
   const { t } = useTranslation();
   const { title, subtitle } = useDescribeRecord()(item);
 
   const askToDiscard = async (): Promise<void> => {
-    const count = 1 + dependents.length;
     const isSure = await confirm({
-      title: t('sync.discard.title', { count }),
-      message: t('sync.discard.message', { count }),
+      title: t('sync.discard.title'),
+      message: t('sync.discard.message'),
       confirmLabel: t('sync.discard.action'),
       destructive: true,
     });
@@ -32,9 +37,9 @@ export function RejectedRecord({ item, dependents, onRetry, onDiscard }: Props):
         </Text>
       </Column>
       <FieldError message={item.message ?? undefined} />
-      {dependents.length > 0 && (
+      {heldBack > 0 && (
         <Text variant="caption" tone="muted">
-          {t('sync.dependents', { count: dependents.length })}
+          {t('sync.dependents', { count: heldBack })}
         </Text>
       )}
       <Row>
