@@ -119,4 +119,7 @@ test('a bad file or a seventh image gets a clear message and costs nothing', asy
 
   await button(page, 'Save exercise').click();
   await expect(page.getByRole('img', { name: 'Sled push: Image 1 of 6' })).toBeVisible();
+
+  await button(page, 'Enlarge image').click();
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 60);
 });

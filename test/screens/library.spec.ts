@@ -25,7 +25,9 @@ test('the Library, exercise detail and the picker', async ({ page, athlete }) =>
   await capture(page, 'exercise-custom');
 
   await page.goto(`/exercise/${templateBySlug('back-squat').id}`);
+  await page.getByRole('img', { name: 'Back squat: Start' }).locator('img').first().waitFor();
   await page.getByRole('button', { name: 'Next picture' }).click();
+  await page.getByRole('img', { name: 'Back squat: Middle' }).waitFor();
   await capture(page, 'exercise');
   await page.getByRole('group', { name: 'Records' }).scrollIntoViewIfNeeded();
   await capture(page, 'exercise-records');
@@ -50,4 +52,7 @@ test('the Exercise Editor', async ({ page, athlete }) => {
   await page.getByRole('button', { name: 'Save exercise' }).click();
   await page.getByRole('button', { name: 'Edit exercise' }).waitFor();
   await capture(page, 'exercise-images');
+
+  await page.getByRole('button', { name: 'Enlarge image' }).click();
+  await capture(page, 'exercise-image-enlarged');
 });

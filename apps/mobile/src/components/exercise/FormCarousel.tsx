@@ -1,7 +1,7 @@
 import type { Exercise } from '@rackside/domain/exercise';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import {
   Carousel,
   type CarouselItemAnimation,
@@ -12,6 +12,7 @@ import {
 import { Column, Hero, Text, Touchable } from '@/components/ui';
 import { layout, palettes, radius, spacing } from '@/theme';
 
+import { EnlargeButton } from './EnlargeButton';
 import { slidesOf } from './slides';
 
 const DRIFT_PX = 72;
@@ -45,9 +46,9 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
   const carousel = useRef<CarouselRef>(null);
   const slides = useMemo(() => slidesOf(exercise, t), [exercise, t]);
   const [turns, setTurns] = useState(0);
-  // Without a height in numbers, the carousel's slides keep the first one that they measure.
-  const [measuredHeight, setMeasuredHeight] = useState(height);
-  const current = slides.at(turns % slides.length);
+  const [size, setSize] = useState<LayoutRectangle>();
+  const current = slides.at(turns % slides.length)!;
+  const name = exercise?.name ?? t('library.detail.title');
   const canTurn = slides.length > 1;
 
   return (
@@ -55,25 +56,27 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
       <View
         accessible
         role="img"
-        aria-label={t('library.pictures.showing', {
-          name: exercise?.name ?? t('library.detail.title'),
-          caption: current?.caption ?? '',
-        })}
+        aria-label={t('library.pictures.showing', { name, caption: current.caption })}
         style={StyleSheet.absoluteFill}
-        onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
-        <Carousel
-          ref={carousel}
-          data={slides}
-          loop={canTurn}
-          scrollEnabled={canTurn}
-          style={{ width: '100%', height: measuredHeight }}
-          animation={{ type: 'timing', duration: 260 }}
-          itemAnimation={driftAndFade}
-          onConfigurePanGesture={leaveVerticalScrolling}
-          onProgressChange={(progress) => setTurns(Math.round(progress))}
-          renderItem={({ item }) => <View style={styles.picture}>{item.picture}</View>}
-        />
+        {size && (
+          <Carousel
+            // A resize in the middle of a turn would leave it stuck between two slides.
+            key={size.width}
+            defaultIndex={slides.indexOf(current)}
+            ref={carousel}
+            data={slides}
+            loop={canTurn}
+            scrollEnabled={canTurn}
+            style={{ width: size.width, height: size.height }}
+            animation={{ type: 'timing', duration: 260 }}
+            itemAnimation={driftAndFade}
+            onConfigurePanGesture={leaveVerticalScrolling}
+            onProgressChange={(progress) => setTurns(Math.round(progress))}
+            renderItem={({ item }) => <View style={styles.picture}>{item.picture}</View>}
+          />
+        )}
       </View>
       <Column justify="space-between" style={styles.words}>
         <Column gap="xxs" style={styles.title}>
@@ -81,9 +84,9 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
         </Column>
         <Column gap="xxs" aria-live="polite" style={styles.cue}>
           <Text variant="overline" tone="muted">
-            {current?.caption}
+            {current.caption}
           </Text>
-          {current?.cue && <Text variant="bodyStrong">{current.cue}</Text>}
+          {current.cue && <Text variant="bodyStrong">{current.cue}</Text>}
         </Column>
       </Column>
       {canTurn ? (
@@ -99,6 +102,7 @@ export function FormCarousel({ exercise, height = 284, children }: Props): React
       ) : (
         <View style={styles.noDots} />
       )}
+      {current.isPhoto && <EnlargeButton name={name} slide={current} />}
     </Hero>
   );
 }

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import '@/i18n';
 
+import { Drawing } from './Drawing';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import { FormCarousel } from './FormCarousel';
 
@@ -15,9 +16,11 @@ const settle = (): Promise<void> => act(() => jest.advanceTimersByTimeAsync(1000
 describe('FormCarousel on a phone', () => {
   it('opens on the first frame with its cue', async () => {
     render(<FormCarousel exercise={SQUAT} />);
+    const layout = { x: 0, y: 0, width: 358, height: 284 };
+    fireEvent(screen.getByLabelText('Back squat: Start'), 'layout', { nativeEvent: { layout } });
     await settle();
 
-    expect(screen.getByLabelText('Back squat: Start')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Drawing)).toHaveLength(3);
     expect(screen.getByText(formFrames('back-squat')[0]!.cue)).toBeOnTheScreen();
   });
 

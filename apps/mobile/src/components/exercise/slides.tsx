@@ -8,12 +8,13 @@ import { Column, IconTile } from '@/components/ui';
 import { Drawing } from './Drawing';
 import { SavedPhoto } from './Photo';
 
-export type Slide = { caption: string; cue?: string; picture: ReactElement };
+export type Slide = { caption: string; cue?: string; isPhoto?: boolean; picture: ReactElement };
 
 function imageSlides({ ownerId, mediaUrls }: Exercise, t: TFunction): Slide[] {
   if (!ownerId) return [];
   return mediaUrls.map((path, index) => ({
     caption: t('library.pictures.image', { position: index + 1, total: mediaUrls.length }),
+    isPhoto: true,
     picture: <SavedPhoto explains ownerId={ownerId} path={path} contentFit="contain" />,
   }));
 }

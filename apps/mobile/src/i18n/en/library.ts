@@ -33,6 +33,7 @@ export const library = {
     image: 'Image {{position}} of {{total}}',
     showing: '{{name}}: {{caption}}',
     next: 'Next picture',
+    enlarge: 'Enlarge image',
     none: 'No pictures yet',
     unavailable: 'Not on this device yet',
   },
