@@ -1,12 +1,14 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
 import type { App } from '../../src/context';
+import { saveImport } from '../../src/modules/imports/imports.repository';
 import {
   anAssignment,
   aRoutine,
   edit,
   openSocket,
   senderFor,
+  stamp,
   startServer,
   upsert,
   writeProgram,
@@ -42,6 +44,22 @@ async function shareOfOtherAthlete({ people: { otherAthlete } }: World): Promise
   const routine = aRoutine(otherAthlete);
   await otherAthlete.save([upsert('routines', routine)]);
   return `/routine-shares/${(await otherAthlete.call('POST', `/routines/${routine.id}/share`)).code}`;
+}
+
+const A_LOG = new Blob(['Date,Exercise,Category,Weight (kgs),Reps\n2020-01-06,Deadlift,Back,90,5']);
+
+async function anEmptyImportOf(owner: TestUser): Promise<string> {
+  const counts = { workouts: 0, sets: 0, bodyWeights: 0 };
+  const past = { ...counts, id: randomUUID(), source: 'Hevy', createdAt: stamp() } as const;
+  const receipt = {
+    sessions: [],
+    appendedSetIds: [],
+    bodyWeightIds: [],
+    exerciseIds: [],
+    matches: [],
+  };
+  await saveImport(server.database, owner.id, past, receipt);
+  return past.id;
 }
 
 const PUBLIC_ROUTES = [
@@ -150,6 +168,42 @@ const CASES: Case[] = [
     }),
     reaches: OWNER,
     others: [403],
+  },
+  {
+    route: 'POST /imports',
+    request: ({ people }) => ({ path: `/imports?athleteId=${people.owner.id}`, body: A_LOG }),
+    reaches: OWNER,
+    others: [200],
+  },
+  {
+    route: 'POST /imports',
+    request: ({ rows }) => ({ path: `/imports?matches=0:${rows.exercises.id}`, body: A_LOG }),
+    reaches: OWNER,
+    others: [400],
+  },
+  { route: 'GET /imports', reaches: OWNER, others: [200] },
+  {
+    route: 'DELETE /imports/:id',
+    request: async ({ people: { owner } }) => ({
+      path: `/imports/${await anEmptyImportOf(owner)}`,
+    }),
+    reaches: OWNER,
+    others: [404],
+  },
+  ...['csv', 'json'].map((format) => ({
+    route: 'GET /export',
+    request: ({ people }: World) => ({
+      path: `/export?format=${format}&athleteId=${people.owner.id}`,
+    }),
+    // A coach's export holds their links, and so their clients' names and ids.
+    reaches: format === 'json' ? ([...LINKED, 'formerCoach'] as Person[]) : OWNER,
+    others: [200],
+  })),
+  {
+    route: 'POST /export/email',
+    request: ({ people }) => ({ body: { format: 'json', email: people.owner.email } }),
+    reaches: [],
+    others: [400],
   },
   {
     route: 'GET /images/:id',

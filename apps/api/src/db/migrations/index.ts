@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { accounts } from './accounts';
 import { coaching } from './coaching';
 import { images } from './images';
+import { imports } from './imports';
 import { planning } from './planning';
 import { rateLimits } from './rateLimits';
 import { routineShares } from './routineShares';
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, (db: Knex) => Promise<void>> = {
   routineShares,
   signInCodes,
   rateLimits,
+  imports,
 };

@@ -13,5 +13,6 @@ export const RATE_LIMITS = {
   codeRequest: limit('Requests for a sign-in code', 5, 15),
   code: limit('Wrong sign-in codes', 20, 24 * 60),
   lookUp: limit('Share IDs and routine codes that find nothing', 20, 15),
+  mailedExport: limit('Exports sent by e-mail', 6, 60),
 };
 export type AttemptKind = keyof typeof RATE_LIMITS;
