@@ -1,3 +1,4 @@
+import { browserFiles } from './files';
 import { createBrowserKeyValue } from './keyValue/browserKeyValue';
 import { createBrowserRestAlerts } from './restAlerts/browserRestAlerts';
 import type { PlatformServices } from './services.types';
@@ -9,6 +10,7 @@ export function createBrowserServices(): PlatformServices {
     tokenStore: browserTokenStore,
     keyValue: createBrowserKeyValue(),
     restAlerts: createBrowserRestAlerts(),
+    files: browserFiles,
     sharing: browserSharing,
   };
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from './api';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
+import type { Files } from './files';
 import type { KeyValueStore } from './keyValue';
 import type { NotificationAccess } from './notificationAccess';
 import type { PushService } from './push';
@@ -17,6 +18,8 @@ export type Services = {
   sharing: Sharing;
   /** Each of these is left out where the app has no use for it. */
   notificationAccess?: NotificationAccess;
+  /** Only a browser can pick and save files. */
+  files?: Files;
   crashReporter?: CrashReporter;
   push?: PushService;
 };
