@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { localDay } from '@rackside/domain/calendar';
 import { templateBySlug } from '@rackside/domain/library';
-import type { RosterClient } from '@rackside/domain/review';
+import type { ClientSummary } from '@rackside/domain/review';
 import type { SetLog } from '@rackside/domain/session';
 import type { PushItem } from '@rackside/domain/sync';
 
@@ -70,7 +70,7 @@ describe('loadSamples', () => {
 
   it('gives the coach three clients who need attention and three who do not', async () => {
     const coach = await signIn(logins[0]!);
-    const { clients } = await coach.call<{ clients: RosterClient[] }>('GET', '/coach/clients');
+    const { clients } = await coach.call<{ clients: ClientSummary[] }>('GET', '/coach/clients');
 
     const reasons = clients.map((each) => [
       each.displayName,

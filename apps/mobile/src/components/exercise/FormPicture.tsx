@@ -1,5 +1,4 @@
 import type { Exercise } from '@rackside/domain/exercise';
-import { formThumbnail } from '@rackside/figures';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,17 +6,11 @@ import { Icon } from '@/components/ui';
 import { OnNavy, radius, themedStyles } from '@/theme';
 
 import { Drawing } from './Drawing';
+import { thumbnailOf } from './drawings';
 import { SavedPhoto } from './Photo';
 import { useTurnToDraw } from './useTurnToDraw';
 
 type Props = { exercise: Exercise | undefined; size: number };
-
-const thumbnails = new Map<string, string | null>();
-
-function thumbnailOf(figure: string): string | null | undefined {
-  if (!thumbnails.has(figure)) thumbnails.set(figure, formThumbnail(figure));
-  return thumbnails.get(figure);
-}
 
 function Cover({ exercise, size }: Props): ReactElement {
   const [path] = exercise?.mediaUrls ?? [];

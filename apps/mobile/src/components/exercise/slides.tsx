@@ -1,11 +1,11 @@
 import type { Exercise } from '@rackside/domain/exercise';
-import { formFrames } from '@rackside/figures';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Column, IconTile } from '@/components/ui';
 
 import { Drawing } from './Drawing';
+import { framesOf } from './drawings';
 import { SavedPhoto } from './Photo';
 
 export type Slide = { caption: string; cue?: string; isPhoto?: boolean; picture: ReactElement };
@@ -21,7 +21,7 @@ function imageSlides({ ownerId, mediaUrls }: Exercise, t: TFunction): Slide[] {
 
 function figureSlides({ figure }: Exercise, t: TFunction): Slide[] {
   if (!figure) return [];
-  return formFrames(figure).map(({ phase, cue, svg }) => ({
+  return framesOf(figure).map(({ phase, cue, svg }) => ({
     caption: t(`library.pictures.phase.${phase}`),
     cue,
     picture: <Drawing svg={svg} />,
