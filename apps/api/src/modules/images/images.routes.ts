@@ -1,10 +1,10 @@
 import { IMAGE_LIMITS, imagePath, MEGABYTE } from '@rackside/domain/exercise';
 import { idField } from '@rackside/domain/validation';
-import type { FastifyError, FastifyReply } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { App, Context } from '../../context';
-import { HttpError } from '../../errors';
+import { acceptFiles } from '../../middlewares/fileBody';
 import { readImage, saveImage } from './images.service';
 
 const schema = { params: z.object({ id: idField }) };
@@ -14,19 +14,9 @@ function sendJpeg(reply: FastifyReply, jpeg: Buffer): FastifyReply {
   return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg);
 }
 
-function stateTheLimit(error: FastifyError): never {
-  if (error.statusCode !== 413) throw error;
-  throw new HttpError(413, `An uploaded image can be at most ${IMAGE_LIMITS.uploadMb} MB`);
-}
-
 export function imageRoutes(api: App, context: Context): void {
   void api.register(async (app: App) => {
-    // The bytes decide what a file is, whatever type it claims.
-    app.removeAllContentTypeParsers();
-    app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
-      done(null, body),
-    );
-    app.setErrorHandler(stateTheLimit);
+    acceptFiles(app, `An uploaded image can be at most ${IMAGE_LIMITS.uploadMb} MB`);
 
     app.get('/images/:id', { schema }, async ({ user, params }, reply) =>
       sendJpeg(reply, await readImage(context, user, imagePath(params.id))),
