@@ -4,14 +4,19 @@ import type { Queryable } from '../../db/database';
 import { SYNCED_TABLES, TABLE_NAMES } from './syncedTables';
 import { sqlName, wireText } from './wire.sql';
 
-/** A page is a stretch of the owner's counter, so it holds at most this many changes. */
+/** The most changes that a page holds. */
 export const PAGE_SPAN = 5000;
 const SLICE_SPAN = PAGE_SPAN / 4;
 
+/** A stretch of an owner's counter: the numbers after `since`, up to and including `until`. */
+export type Span = { ownerId: string; since: number; until: number };
 /** Each table's rows as JSON with commas between them, made by PostgreSQL and never parsed here. */
-type RowsText = { [T in TableName]?: string | null };
-export type Page = RowsText & { since: number; until: number; hasMore: boolean };
-export type PageQuery = { ownerId: string; viewerId: string; since: number };
+export type Tables = { [T in TableName]?: string | null } & { hasMore: boolean };
+
+export async function findCounter(db: Queryable, ownerId: string): Promise<number> {
+  const text = 'select seq from sync_counters where owner_id = $1';
+  return (await db.query<{ seq: number }>(text, [ownerId]))[0]?.seq ?? 0;
+}
 
 const inPage = (owner: string, seq = 'seq'): string =>
   `t.${owner} = page.owner_id and t.${seq} > page.since and t.${seq} <= page.until`;
@@ -39,25 +44,21 @@ function rowsSql(table: TableName, isCoach: boolean): string {
 
 export const ALL_BUT_SETS = TABLE_NAMES.filter((table) => table !== 'setLogs');
 
-// A cursor beyond the counter is from before a restore of the database, so the pull starts over.
 const pageSql = (isCoach: boolean): string => `
   with page as materialized (
-    select owner_id, $2::uuid as viewer_id, since, least(seq, since + ${PAGE_SPAN}) as until,
-      seq > since + ${PAGE_SPAN} as has_more
-    from sync_counters, lateral (select case when $3 <= seq then $3 else 0 end as since) start
-    where owner_id = $1
+    select owner_id, $2::bigint as since, $3::bigint as until, seq > $3 as has_more, $4::uuid as viewer_id
+    from sync_counters where owner_id = $1
   )
-  select since, until, has_more as "hasMore", ${ALL_BUT_SETS.map((table) => rowsSql(table, isCoach))}
-  from page`;
+  select has_more as "hasMore", ${ALL_BUT_SETS.map((table) => rowsSql(table, isCoach))} from page`;
 
 const OWN_PAGE = pageSql(false);
 const CLIENT_PAGE = pageSql(true);
 
 /** All of a page but its sets, as of one moment. */
-export async function findPage(db: Queryable, query: PageQuery): Promise<Page | undefined> {
-  const { ownerId, viewerId, since } = query;
-  const text = ownerId === viewerId ? OWN_PAGE : CLIENT_PAGE;
-  return (await db.query<Page>(text, [ownerId, viewerId, since]))[0];
+export async function findTables(db: Queryable, span: Span, viewerId: string): Promise<Tables> {
+  const text = span.ownerId === viewerId ? OWN_PAGE : CLIENT_PAGE;
+  const [tables] = await db.query<Tables>(text, [span.ownerId, span.since, span.until, viewerId]);
+  return tables ?? { hasMore: false };
 }
 
 const SETS = `
@@ -65,17 +66,13 @@ const SETS = `
   from set_logs t where athlete_id = $1 and seq > $2 and seq <= $3`;
 
 /**
- * Sets are most of a page, and never change. So several connections can read them side by side,
- * and still find just what was there at the page's moment.
+ * Sets are most of a page. They never change, and none joins a span that the counter has passed, so
+ * several connections can read them side by side.
  */
-export async function findSetsOfPage(
-  db: Queryable,
-  ownerId: string,
-  page: Page,
-): Promise<string[]> {
+export async function findSetSlices(db: Queryable, span: Span): Promise<string[]> {
   const slices: Promise<{ json: string | null }[]>[] = [];
-  for (let since = page.since; since < page.until; since += SLICE_SPAN) {
-    slices.push(db.query(SETS, [ownerId, since, Math.min(page.until, since + SLICE_SPAN)]));
+  for (let since = span.since; since < span.until; since += SLICE_SPAN) {
+    slices.push(db.query(SETS, [span.ownerId, since, Math.min(span.until, since + SLICE_SPAN)]));
   }
   return (await Promise.all(slices)).flatMap(([slice]) => slice?.json ?? []);
 }

@@ -10,50 +10,70 @@ import { requireAccess } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import {
   ALL_BUT_SETS,
-  findPage,
-  findSetsOfPage,
-  type Page,
-  type PageQuery,
+  findCounter,
+  findSetSlices,
+  findTables,
+  PAGE_SPAN,
+  type Span,
+  type Tables,
 } from './pull.repository';
+
+type Page = { span: Span; tables: Tables; setSlices: string[] };
 
 const CURSOR = /^\d{0,15}$/;
 
-async function readPage(
-  database: Database,
-  caller: Caller,
-  query: PageQuery,
-): Promise<Page | undefined> {
-  if (query.ownerId === caller.id) {
-    return query.since === caller.seq ? undefined : findPage(database, query);
-  }
-  return database.snapshot(async (tx) => {
-    requireAccess(await findActor(tx, caller), [query.ownerId]);
-    return findPage(tx, query);
-  });
+/** A cursor beyond the counter is from before a restore of the database, so the pull starts over. */
+function spanAfter(ownerId: string, cursor: number, counter: number): Span {
+  const since = cursor <= counter ? cursor : 0;
+  return { ownerId, since, until: Math.min(counter, since + PAGE_SPAN) };
 }
 
-/** The pieces of a `PullResponse`. Joining those of a full page would copy megabytes for nothing. */
-function jsonPieces(page: Page, setSlices: string[], serverTime: Date): string[] {
-  const status = JSON.stringify({ cursor: `${page.until}`, hasMore: page.hasMore, serverTime });
-  const tables = ALL_BUT_SETS.map((table) => `"${table}":[${page[table] ?? ''}]`);
-  return [
-    `${status.slice(0, -1)},"changes":{${tables},"setLogs":[`,
+async function ownPage(database: Database, caller: Caller, cursor: number): Promise<Page> {
+  const span = spanAfter(caller.id, cursor, caller.seq);
+  if (span.since === span.until) return { span, tables: { hasMore: false }, setSlices: [] };
+  const [tables, setSlices] = await Promise.all([
+    findTables(database, span, caller.id),
+    findSetSlices(database, span),
+  ]);
+  return { span, tables, setSlices };
+}
+
+async function clientPage(
+  database: Database,
+  caller: Caller,
+  clientId: string,
+  cursor: number,
+): Promise<Page> {
+  const page = await database.snapshot(async (tx) => {
+    requireAccess(await findActor(tx, caller), [clientId]);
+    const span = spanAfter(clientId, cursor, await findCounter(tx, clientId));
+    return { span, tables: await findTables(tx, span, caller.id) };
+  });
+  // The span was fixed together with the link check, so it holds no set from after the link's end.
+  return { ...page, setSlices: await findSetSlices(database, page.span) };
+}
+
+/** The JSON of a `PullResponse`. A large one stays in pieces, since joining them copies megabytes. */
+function toJson({ span, tables, setSlices }: Page, serverTime: Date): string | Readable {
+  const status = JSON.stringify({ cursor: `${span.until}`, hasMore: tables.hasMore, serverTime });
+  const changes = ALL_BUT_SETS.map((table) => `"${table}":[${tables[table] ?? ''}]`);
+  const pieces = [
+    `${status.slice(0, -1)},"changes":{${changes},"setLogs":[`,
     ...setSlices.flatMap((slice, index) => (index === 0 ? slice : [',', slice])),
     ']}}',
   ];
+  return setSlices.length > 1 ? Readable.from(pieces) : pieces.join('');
 }
 
 export async function pull(
   { database, clock }: Context,
   caller: Caller,
-  query: PullQuery,
+  { since = '', athleteId = caller.id }: PullQuery,
 ): Promise<string | Readable> {
-  if (!CURSOR.test(query.since ?? '')) throw new HttpError(400, 'That sync cursor is not valid');
-  const since = Number(query.since ?? 0);
-  const ownerId = query.athleteId ?? caller.id;
-
-  const page = await readPage(database, caller, { ownerId, viewerId: caller.id, since });
-  const setSlices = page ? await findSetsOfPage(database, ownerId, page) : [];
-  const pieces = jsonPieces(page ?? { since, until: since, hasMore: false }, setSlices, clock());
-  return setSlices.length > 1 ? Readable.from(pieces) : pieces.join('');
+  if (!CURSOR.test(since)) throw new HttpError(400, 'That sync cursor is not valid');
+  const page =
+    athleteId === caller.id
+      ? await ownPage(database, caller, Number(since))
+      : await clientPage(database, caller, athleteId, Number(since));
+  return toJson(page, clock());
 }
