@@ -27,7 +27,7 @@ export function AgendaRow({ athleteId, entry }: { athleteId: string; entry: Entr
   const isOwn = athleteId === userId;
   const name = nameOfEntry(entry, t);
   const coachName = isOwn && workout && coachNameOf(workout.assignedBy);
-  const origin = coachName ? t('calendar.from', { name: coachName }) : slotOfEntry(entry, t);
+  const origin = coachName ? t('calendar.from', { name: coachName }) : slotOfEntry(entry);
   const editable = workout && !session && status !== 'done' ? workout : null;
 
   const open = (): void => {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { describeSlot } from '@/components/routine';
 import type { Entry } from '@/hooks/useCalendar';
 
 export function nameOfEntry(
@@ -10,7 +11,7 @@ export function nameOfEntry(
 }
 
 /** "Week 2, day 4", for a workout that came with a program. */
-export function slotOfEntry({ workout }: Entry, t: TFunction): string | null {
+export function slotOfEntry({ workout }: Entry): string | null {
   if (!workout?.week || workout.dayIndex === null) return null;
-  return t('calendar.slot', { week: workout.week, day: workout.dayIndex + 1 });
+  return describeSlot({ week: workout.week, dayIndex: workout.dayIndex });
 }

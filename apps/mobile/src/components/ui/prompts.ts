@@ -25,11 +25,27 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+let showing: { type: string; text1: string; until: number } | undefined;
+
+function showInTopmostHost(): void {
+  const visibilityTime = (showing?.until ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...showing, visibilityTime });
+}
+
+// A sheet takes its host with it when it closes, so the toast moves to the one beneath.
+useOverlays.subscribe(({ sheets }, before) => {
+  if (sheets.length < before.sheets.length) setTimeout(showInTopmostHost);
+});
+
+const toaster =
+  (type: string, durationMs: number) =>
+  (message: string): void => {
+    showing = { type, text1: message, until: Date.now() + durationMs };
+    showInTopmostHost();
+  };
+
 export const toast = {
-  success: (message: string): void =>
-    Toast.show({ type: 'success', text1: message, visibilityTime: 2500 }),
-  info: (message: string): void =>
-    Toast.show({ type: 'info', text1: message, visibilityTime: 4000 }),
-  error: (message: string): void =>
-    Toast.show({ type: 'error', text1: message, visibilityTime: 7000 }),
+  success: toaster('success', 2500),
+  info: toaster('info', 4000),
+  error: toaster('error', 7000),
 };

@@ -5,8 +5,6 @@ export const calendar = {
   addWorkout: 'Add workout',
   added: '{{name}} is on {{day}}',
   from: 'From {{name}}',
-  slot: 'Week {{week}}, day {{day}}',
-  start: 'Start workout',
   move: 'Move to another day',
   moveTitle: 'Move {{name}}',
   skip: 'Skip',

@@ -1,4 +1,3 @@
-import { sizeOf } from '@rackside/domain/routine';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { nameOfEntry, slotOfEntry } from '@/components/calendar';
 import { FormPicture } from '@/components/exercise';
+import { describeRoutine } from '@/components/routine';
 import { Button, Column, Hero, Row, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
 import { useFormat } from '@/hooks/useFormat';
@@ -49,16 +49,11 @@ export function TodayHero({ outlook }: { outlook: Outlook | undefined }): ReactE
     case 'planned': {
       const { entry, workout } = outlook;
       const items = workout.routine?.items ?? [];
-      const { exercises, sets, minutes } = sizeOf(items);
       return (
         <Headline
-          overline={[t('common.today'), slotOfEntry(entry, t)].filter(Boolean).join(' · ')}
+          overline={[t('common.today'), slotOfEntry(entry)].filter(Boolean).join(' · ')}
           title={nameOfEntry(entry, t)}
-          detail={[
-            t('common.exercises', { count: exercises }),
-            t('common.sets', { count: sets }),
-            format.duration(minutes * 60),
-          ].join(' · ')}
+          detail={describeRoutine({ items })}
           exerciseId={items[0]?.exerciseId}
         >
           <Button icon="play" label={t('home.start')} onPress={() => startWorkout({ workout })} />
