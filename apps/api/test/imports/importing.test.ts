@@ -135,6 +135,7 @@ test.each([
   ['an unknown time zone', () => STRONG, 'timeZone=Mars/Base', 400, /time zone/],
   ['an empty file', () => '', '', 400, /empty/],
   ['another table', () => 'Name,Price\nChalk,4', '', 400, /not a CSV export/],
+  ['a missing column', () => STRONG.replace('Reps', 'Count'), '', 400, /Strong.*“Reps”/],
   ['a picture', () => new Uint8Array([0xff, 0xd8, 0xff, 0xe0]), '', 400, /not a CSV file/],
   ['a file past the limit', () => new Uint8Array(27e6), '', 413, /25 MB/],
 ])('%s gets a clear refusal', async (_case, file, query, status, message) => {

@@ -86,6 +86,10 @@ describe('a file that went through a spreadsheet', () => {
       withCells((cell) => cell.replace(/^(\d+)\.(\d)$/, '$1,$2'), ';'),
     ],
     ['tabs and padding', withCells((cell) => ` ${cell} `, '\t')],
+    [
+      'scientific numbers',
+      withCells((cell) => cell.replace(/^\d+\.\d$/, (n) => Number(n).toExponential())),
+    ],
     ['a title row', `My training log\n\n${STRONG}`],
     ['headers in capitals', STRONG.replace(STRONG_HEADER, STRONG_HEADER.toUpperCase())],
     ['empty rows', STRONG.replaceAll('\n', '\r\n,,,,,,,,,,,\r\n\r\n')],

@@ -5,7 +5,7 @@ const THOUSANDS_OR_DECIMAL = /^[12],\d{3}$/;
 
 /** Reads a number as people type it, with a point or a comma. `NaN` when it is not one. */
 export function parseDecimal(text: string): number {
-  const trimmed = text.trim();
+  const trimmed = text.normalize('NFKC').trim();
   return DECIMAL.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
 }
 

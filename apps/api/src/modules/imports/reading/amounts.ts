@@ -8,7 +8,8 @@ import type { Column } from './dialects';
 import type { Row, Sheet } from './sheet';
 import { Unfit } from './unfit';
 
-const NOTHING = /^(|[-–—]|#?n\/?a|null|none|nan)$/i;
+const NOTHING = /^[-–—]?$/;
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 const GROUPED = /^\d{1,3}([.,\s'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 /** 1,250 is one and a quarter to some, and over a thousand to others. */
 const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -62,6 +63,7 @@ export function createAmountReader(sheet: Sheet, chosenUnit: Unit | undefined): 
 
   function numberIn(text: string, row: Row, column: Column): number {
     if (NOTHING.test(text)) return 0;
+    if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
     const separator = GROUPED.exec(text)?.[1];
     const isGrouped = separator && !isDecimal(text, separator, row, column);
     const value = parseDecimal(isGrouped ? text.replaceAll(separator, '') : text);

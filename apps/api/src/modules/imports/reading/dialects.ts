@@ -171,3 +171,17 @@ export function layoutOf(headers: string[]): Layout | undefined {
     positions: Object.fromEntries(STRONG_ORDER.map((column, at) => [column, named[at]])),
   };
 }
+
+/** Names the one column that keeps a row from being the header of a log of sets. */
+export function describeNearMiss(headers: string[]): string | undefined {
+  const spellings = headers.map(spelling);
+  const nearMisses = DIALECTS.flatMap(({ source, needs, headers: mapping }) => {
+    const positions = positionsOf(mapping, spellings);
+    const [lacking, ...others] = needs.filter((column) => positions[column] === undefined);
+    const found = Object.values(positions).filter((position) => position !== undefined).length;
+    if (!lacking || others.length > 0 || found < needs.length) return [];
+    return [{ found, source, header: mapping[lacking]?.split('|')[0] }];
+  });
+  const [nearest] = nearMisses.sort((a, b) => b.found - a.found);
+  return nearest && `This ${nearest.source} export has no “${nearest.header}” column`;
+}

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 
 import { HttpError } from '../../../errors';
 import { inSlices } from '../../../slices';
-import { layoutOf, type Column, type Layout } from './dialects';
+import { describeNearMiss, layoutOf, type Column, type Layout } from './dialects';
 
 export type Row = { line: number; cells: string[] };
 
@@ -28,6 +28,7 @@ const brokenQuote = (line: number): HttpError =>
   new HttpError(400, `A quotation mark on line ${line} is never closed`);
 
 function findHeader(text: string): { layout: Layout; delimiter: string; rowIndex: number } {
+  let nearMiss: string | undefined;
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(text.slice(0, HEADER_WITHIN.characters), {
       delimiter,
@@ -37,9 +38,10 @@ function findHeader(text: string): { layout: Layout; delimiter: string; rowIndex
     for (const [rowIndex, cells] of data.entries()) {
       const layout = layoutOf(cells);
       if (layout) return { layout, delimiter, rowIndex };
+      nearMiss ??= describeNearMiss(cells);
     }
   }
-  throw new HttpError(400, text.trim() ? UNKNOWN_FORMAT : 'The file is empty');
+  throw new HttpError(400, text.trim() ? (nearMiss ?? UNKNOWN_FORMAT) : 'The file is empty');
 }
 
 function lineBreaksIn(cells: string[]): number {
