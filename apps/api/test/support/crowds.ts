@@ -21,9 +21,12 @@ export async function addUser(
   return connectAs(url, { ...account, ...session });
 }
 
-export function addAthletes(server: Server, count: number): Promise<TestUser[]> {
-  const names = Array.from({ length: count }, (_, index) => `Athlete ${index + 1}`);
-  return Promise.all(names.map((name) => addUser(server, 'athlete', name)));
+export async function addAthletes(server: Server, count: number): Promise<TestUser[]> {
+  const athletes: TestUser[] = [];
+  while (athletes.length < count) {
+    athletes.push(await addUser(server, 'athlete', `Athlete ${athletes.length + 1}`));
+  }
+  return athletes;
 }
 
 export async function addClients(
