@@ -37,7 +37,8 @@ test('acceptance check 9: 100 kg × 5 shows as 116.7 kg on the 1RM chart', async
   athlete,
 }) => {
   await planOneSet(athlete, daysAgo(0));
-  await signIn(page, athlete);
+  await signIn(page, athlete, '/progress');
+  await page.getByRole('button', { name: 'Choose a workout' }).click();
   await playOneSet(page);
   await openTab(page, 'Progress');
 

@@ -20,7 +20,10 @@ async function captureFrom(page: Page, title: string, name: string): Promise<voi
 
 async function captureProgress(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await captureFrom(page, 'This week', `progress-${name}`);
+  await page
+    .getByRole('button', { name: 'History' })
+    .evaluate((button) => button.scrollIntoView(false));
+  await capture(page, `progress-${name}`);
   for (const [stop, title] of Object.entries(STOPS))
     await captureFrom(page, title, `progress-${name}-${stop}`);
 }

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { weighInSchema, type BodyWeight, type WeighIn } from '@rackside/domain/body';
+import { fromKg } from '@rackside/domain/units';
+import { RANGES } from '@rackside/domain/validation';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -105,6 +107,7 @@ export function WeighInSheet({ entry, onClose }: Props): ReactElement {
         name="weightKg"
         label={t('progress.bodyLog.weight', { unit: format.unit })}
         step={STEPS[format.unit]}
+        min={fromKg(RANGES.bodyWeight.min, format.unit)}
         onSubmitEditing={() => submit()}
       />
       <DayField label={t('progress.bodyLog.date')} value={date} max={today} onChange={setDate} />

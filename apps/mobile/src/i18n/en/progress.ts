@@ -4,6 +4,11 @@ import type { Tracking } from '@rackside/domain/exercise';
 export const progress = {
   title: 'Progress',
   unknownExercise: 'Unknown exercise',
+  firstSteps: {
+    title: 'It starts with one set',
+    message: 'Everything you log becomes a chart, a record or a colour on the heatmap.',
+    action: 'Choose a workout',
+  },
   week: {
     title: 'This week',
     lastWeek: 'Last week: {{volume}}',

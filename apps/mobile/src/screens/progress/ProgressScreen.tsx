@@ -1,21 +1,39 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressPanel, WeighInSheet } from '@/components/progress';
 import { Button, Row, Screen } from '@/components/ui';
+import { useTrainedExercises } from '@/hooks/usePerformances';
+import { useActiveSession } from '@/hooks/useSessionLogs';
 import { useUser } from '@/hooks/useUser';
 
+import { FirstSteps } from './FirstSteps';
 import { WeekHero } from './WeekHero';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const isInView = useIsFocused();
+  const isTraining = Boolean(useActiveSession(user.id).data);
+
+  // The tab stays mounted behind the Player, where every logged set would redraw its charts.
+  return (
+    <Screen back={user.role === 'coach'} title={t('progress.title')}>
+      {(isInView || !isTraining) && <Overview />}
+    </Screen>
+  );
+}
+
+function Overview(): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { data: trained } = useTrainedExercises(user.id);
   const [isWeighingIn, setWeighingIn] = useState(false);
 
   return (
-    <Screen back={user.role === 'coach'} title={t('progress.title')}>
-      <WeekHero athleteId={user.id} />
+    <>
+      {trained?.length === 0 ? <FirstSteps /> : <WeekHero athleteId={user.id} />}
       <Row gap="md" align="stretch">
         <Button
           grow
@@ -34,6 +52,6 @@ export function ProgressScreen(): ReactElement {
       </Row>
       <ProgressPanel athleteId={user.id} onLogWeight={() => setWeighingIn(true)} />
       {isWeighingIn && <WeighInSheet onClose={() => setWeighingIn(false)} />}
-    </Screen>
+    </>
   );
 }
