@@ -1,4 +1,5 @@
 import { isWarmUp } from '../analytics';
+import { supersetsOf } from '../routine';
 import type { PlannedExercise, PlannedSet, SetLog, Snapshot } from '../session';
 
 /** One planned set, at its place in the order of play. */
@@ -16,16 +17,6 @@ export type Step = {
 
 type Turn = Pick<Step, 'item' | 'set'>;
 type Round = { turns: Turn[]; restSec: number };
-
-function groupsOf(items: readonly PlannedExercise[]): PlannedExercise[][] {
-  const groups: PlannedExercise[][] = [];
-  for (const item of items) {
-    const open = groups.at(-1);
-    if (open?.at(-1)?.linkedToNext) open.push(item);
-    else groups.push([item]);
-  }
-  return groups;
-}
 
 /** Each set together with the drop sets that follow it at once. */
 function boutsOf(item: PlannedExercise, sets: readonly PlannedSet[]): Turn[][] {
@@ -57,7 +48,7 @@ function roundsOf(group: readonly PlannedExercise[]): Round[] {
 /** Every set of the session in the order of play, each with the log that answers it. */
 export function stepsOf({ items }: Snapshot, logs: readonly SetLog[]): Step[] {
   const answers = new Map(logs.map((log) => [log.plannedSetId, log]));
-  return groupsOf(items)
+  return supersetsOf(items)
     .flatMap((group) => roundsOf(group).map((round) => ({ ...round, group })))
     .flatMap(({ turns, restSec, group }, round) =>
       turns.map((turn) => ({

@@ -3,15 +3,13 @@ import type { SorenessEntry } from '@rackside/domain/session';
 import { RANGES } from '@rackside/domain/validation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, Field, Section } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { newId } from '@/services/ids';
 
 import { Scale } from './Scale';
-
-// Under this width, six thumb-sized scores fit only without the card's padding.
-const NARROW_PX = 352;
 
 type Props = {
   /** The muscles to ask about first. The others are a tap away. */
@@ -22,7 +20,7 @@ type Props = {
 
 export function SorenessField({ trained, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_PX;
+  const isNarrow = useIsNarrow();
   const [alsoAsked, setAlsoAsked] = useState<readonly Muscle[]>(value.map(({ muscle }) => muscle));
   const muscles = [...new Set([...trained, ...alsoAsked])];
 
@@ -59,5 +57,6 @@ export function SorenessField({ trained, value, onChange }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // On a narrow phone, six thumb-sized scores fit only without the card's padding.
   bare: { padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
 });

@@ -1,4 +1,5 @@
-import type { Step } from '@rackside/domain/player';
+import { needsTrainingMax, type Gym, type Step } from '@rackside/domain/player';
+import type { PlannedExercise } from '@rackside/domain/session';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -11,11 +12,24 @@ import { spacing } from '@/theme';
 import type { Player } from './usePlayer';
 import { describeTurn, nameOf } from './wording';
 
-/** What the header, the set card and the dock take. The pictures get the height that is left. */
-const REST_OF_PLAYER_PX = 516;
-const REMARK_PX = 44;
+/** What the header, the barest set card and the dock take. The pictures get what is left. */
+const REST_OF_PLAYER_PX = 464;
+const EXTRA_LINE_PX = 54;
 const HEIGHT = { min: 200, max: 332 };
-const LONGEST_HEADLINE = 11;
+const LONGEST_HEADLINE = 10;
+
+/** How many of the set card's optional lines this exercise has. */
+function extraLinesOf(item: PlannedExercise, gym: Gym): number {
+  const { equipment, tracking } = gym.movementOf(item.exerciseId);
+  const lines = [
+    equipment === 'barbell',
+    tracking === 'timed',
+    needsTrainingMax(item),
+    item.notes,
+    item.reason,
+  ];
+  return lines.filter(Boolean).length;
+}
 
 type Props = { player: Player; step: Step; isUnderBanner: boolean };
 
@@ -25,7 +39,7 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
   const { top, bottom } = useSafeAreaInsets();
   const room = useWindowDimensions().height - top - bottom - REST_OF_PLAYER_PX;
   const [isAskedFor, setAskedFor] = useState(false);
-  const isUnfolded = isAskedFor || room >= HEIGHT.min;
+  const isUnfolded = isAskedFor || room - EXTRA_LINE_PX >= HEIGHT.min;
   // The carousel is the dearest thing to mount, so the set is drawn a frame ahead of it.
   const isCarouselDue = useDeferredValue(true, false);
 
@@ -33,6 +47,7 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
   const exercise = player.exerciseOf(item.exerciseId);
   const name = nameOf(exercise, t);
   const place = { number: player.items.indexOf(item) + 1, of: player.items.length };
+  const fullSize = name.length <= LONGEST_HEADLINE ? 'headline' : 'title';
   const title = (
     <>
       <Text variant="overline" tone="accent">
@@ -41,7 +56,7 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
       <Text
         role="heading"
         aria-level={2}
-        variant={isUnfolded && name.length <= LONGEST_HEADLINE ? 'headline' : 'title'}
+        variant={isUnfolded ? fullSize : 'heading'}
         numberOfLines={4}
       >
         {name}
@@ -56,15 +71,15 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
           <Column grow gap="none">
             {title}
           </Column>
-          <FormPicture exercise={exercise} size={52} />
+          <FormPicture exercise={exercise} size={44} />
           <Icon name="chevron-down" tone="muted" />
         </Hero>
       </Touchable>
     );
   }
 
-  const remarks = [item.notes, item.reason, isUnderBanner].filter(Boolean).length;
-  const height = Math.min(HEIGHT.max, Math.max(HEIGHT.min, room - remarks * REMARK_PX));
+  const lines = extraLinesOf(item, player.gym) + Number(isUnderBanner);
+  const height = Math.min(HEIGHT.max, Math.max(HEIGHT.min, room - lines * EXTRA_LINE_PX));
   if (!isCarouselDue) return <Hero style={{ height }} />;
   return (
     <FormCarousel key={item.exerciseId} exercise={exercise} height={height}>
@@ -79,5 +94,5 @@ export function ExerciseHero({ player, step, isUnderBanner }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
 });

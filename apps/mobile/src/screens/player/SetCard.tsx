@@ -8,11 +8,12 @@ import {
 import type { Performance } from '@rackside/domain/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describePlannedSet } from '@/components/set';
 import { Card, Column, Icon, Row, Tag, Text, type IconName, type Tone } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { spacing } from '@/theme';
 
 import type { LiftSoFar } from './CompleteSetSheet';
@@ -21,8 +22,6 @@ import { LiftEntry } from './LiftEntry';
 import { TrainingMaxPrompt } from './TrainingMaxPrompt';
 import type { Player } from './usePlayer';
 import { describePlace, describeReason } from './wording';
-
-const NARROW_PX = 360;
 
 type Props = {
   player: Player;
@@ -43,7 +42,7 @@ export function SetCard({ player, step, lastTime, onComplete }: Props): ReactEle
   const lift = openingLift(step, player.steps, earlier, player.gym);
   const restSec = restAfter(step, player.steps);
   const rest = format.clock(restSec);
-  const isNarrow = useWindowDimensions().width < NARROW_PX;
+  const isNarrow = useIsNarrow();
   const earlierRpe = earlier?.rpe
     ? ` · ${t('common.rpe', { rpe: format.number(earlier.rpe) })}`
     : '';
@@ -116,7 +115,7 @@ export function SetCard({ player, step, lastTime, onComplete }: Props): ReactEle
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Column gap="none" style={styles.fact}>
+    <Column grow={!useIsNarrow()} gap="none" style={styles.fact}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -140,5 +139,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
   heading: { gap: 0, marginRight: -spacing.sm, marginBottom: -spacing.sm },
   title: { rowGap: 0 },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  fact: { flexShrink: 1, minWidth: '40%' },
 });

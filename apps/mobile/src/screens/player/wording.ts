@@ -35,7 +35,7 @@ export function describeReason(
   t: TFunction,
 ): string {
   const amounts = made.map((amount) => (tracking === 'timed' ? format.clock(amount) : amount));
-  const isEven = amounts.length > 1 && new Set(amounts).size === 1;
+  const isEven = new Set(amounts).size === 1;
   const isHeavier = (kind === 'advance') !== (tracking === 'assisted');
   const change = `${isHeavier ? '+' : '−'}${format.weight(changeKg)}`;
   return t(`player.reason.${kind}`, {
