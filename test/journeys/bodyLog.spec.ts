@@ -59,7 +59,7 @@ test('a weigh-in late on 12 June in Los Angeles is on 12 June', async ({ athlete
   await logWeight(page, '79');
 
   await expect(page.getByRole('button', { name: /^79 kg/ })).toContainText('12 June');
-  await expect(card(page, 'Body weight').getByRole('img')).toHaveAccessibleName(
+  await expect(card(page, 'Body weight').getByRole('img', { name: /chart/ })).toHaveAccessibleName(
     'Body weight chart, from 80 kg on 1 Jun to 79 kg on 12 Jun',
   );
   await expect.poll(() => onServer(athlete)).toContainEqual(['2025-06-12', 79]);
