@@ -32,13 +32,12 @@ export function useOutline(programId: string | undefined): UseQueryResult<Outlin
 }
 
 export type OutlineEdit = (outline: Outline) => Outline;
-export type Revision = { before: Outline; after: Outline };
 
 export type ProgramWrites = {
   /** Gives the new program's id. */
   create: (content: ProgramContent) => Promise<string>;
-  /** Gives `null` if the program is gone. */
-  edit: (programId: string, change: OutlineEdit) => Promise<Revision | null>;
+  /** Gives `false` if the program is gone. */
+  edit: (programId: string, change: OutlineEdit) => Promise<boolean>;
   /** Puts a program on the user's own calendar. */
   follow: (content: ProgramContent, startDate: Day) => Promise<void>;
   duplicate: (program: Program, name: string) => Promise<void>;
@@ -66,10 +65,10 @@ export function useProgramWrites(): ProgramWrites {
     edit: (programId, change) =>
       inTurn(async () => {
         const stored = await read(programId);
-        if (!stored) return null;
+        if (!stored) return false;
         const after = change(stored.outline);
         if (after !== stored.outline) await commit(outlineChanges(stored, after));
-        return { before: stored.outline, after };
+        return true;
       }),
     async follow(content, startDate) {
       const { routines, workouts } = assignToSelf(

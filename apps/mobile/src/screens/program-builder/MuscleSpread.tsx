@@ -42,6 +42,6 @@ export function MuscleSpread({ builder: { outline, cursor } }: { builder: Builde
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
-  half: { width: '46%' },
+  half: { flexGrow: 1, flexBasis: '40%', maxWidth: '48%' },
   inStrip: { width: 112 },
 });

@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
+import { useOverlays } from '@/store/overlays';
 import { radius, spacing, themedStyles } from '@/theme';
 
 import { DayCard } from './DayCard';
@@ -17,7 +18,7 @@ import { useGridKeys } from './useGridKeys';
 import { WeekHeading } from './WeekHeading';
 
 /** The least width of the weeks' headings, of a day that some week trains on, and of a rest day. */
-const WIDTH = { heading: 88, training: 140, rest: 56 };
+const WIDTH = { heading: 88, training: 172, rest: 56 };
 
 /** Weeks by days. Only the cursor's day is a tab stop, and the arrow keys reach the rest. */
 export function ProgramGrid({ builder }: { builder: Builder }): ReactElement {
@@ -30,7 +31,8 @@ export function ProgramGrid({ builder }: { builder: Builder }): ReactElement {
   const keys = useGridKeys(builder);
 
   const cursorKey = dayKey(cursor);
-  const hasKeyboard = useIsFocused() && sheet === null;
+  const isAsking = useOverlays(({ asking }) => asking !== null);
+  const hasKeyboard = useIsFocused() && sheet === null && !isAsking;
   useEffect(() => {
     if (hasKeyboard) days.get(cursorKey)?.view.focus();
   }, [days, cursorKey, hasKeyboard]);
