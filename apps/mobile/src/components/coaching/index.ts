@@ -4,3 +4,4 @@ export * from './CoachOnly';
 export * from './CommentThread';
 export * from './ProgramDates';
 export * from './SessionComments';
+export * from './SetDigest';

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, Row, Tag, Text } from '@/components/ui';
+import { SetDigest } from '@/components/coaching';
+import { Button, Card, Column, Row, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveSession } from '@/hooks/useSessionLogs';
@@ -16,7 +17,6 @@ export function LiveSession({ athleteId }: { athleteId: string }): ReactElement 
   if (!log) return null;
 
   const { session, sets } = log;
-  const exerciseIds = [...new Set(sets.map(({ exerciseId }) => exerciseId))];
 
   return (
     <Card role="group" aria-label={t('coach.roster.trainingNow')}>
@@ -40,26 +40,7 @@ export function LiveSession({ athleteId }: { athleteId: string }): ReactElement 
           }
         />
       </Row>
-      {exerciseIds.map((id) => (
-        <Column key={id} gap="xs">
-          <Text variant="bodyStrong">{byId(id)?.name}</Text>
-          <Row wrap gap="xs">
-            {sets
-              .filter(({ exerciseId }) => exerciseId === id)
-              .map((set) => (
-                <Tag
-                  key={set.id}
-                  label={[
-                    format.lift(set, byId(id)?.tracking),
-                    set.rpe && t('common.rpe', { rpe: format.number(set.rpe) }),
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                />
-              ))}
-          </Row>
-        </Column>
-      ))}
+      <SetDigest log={log} exerciseOf={byId} />
     </Card>
   );
 }

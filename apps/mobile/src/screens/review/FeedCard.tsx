@@ -1,16 +1,19 @@
+import type { Exercise } from '@rackside/domain/exercise';
 import { templateById } from '@rackside/domain/library';
 import type { FeedEntry } from '@rackside/domain/review';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CommentThread } from '@/components/coaching';
 import { SessionReport } from '@/components/history';
-import { Avatar, Button, Column, ListCard, ListRow, Tag } from '@/components/ui';
+import { Avatar, Button, Column, ListCard, ListRow, Row, Tag } from '@/components/ui';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
 import { spacing, themedStyles } from '@/theme';
+
+import { SessionGlance } from './SessionGlance';
 
 export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +21,10 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
   const format = useFormat();
   const { athleteId, athleteName, session, exercises, records } = entry;
   const feedback = useFeedback({ athleteId, coachId: useUser().id, sessionId: session.id }, entry);
+  const [isOpen, setOpen] = useState(false);
   const name = session.name || t('common.workout');
+  const exerciseOf = (id: string): Exercise | undefined =>
+    exercises.find((exercise) => exercise.id === id) ?? templateById(id);
 
   return (
     <ListCard role="article" aria-label={`${athleteName}, ${name}`} style={styles.card}>
@@ -33,23 +39,32 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
         }
         onPress={() => router.push(`/client/${athleteId}`)}
       />
-      <Column style={[styles.part, styles.report]}>
-        <SessionReport
-          log={entry}
-          records={records}
-          exerciseOf={(id) => exercises.find((exercise) => exercise.id === id) ?? templateById(id)}
-        />
+      <Column style={[styles.part, isOpen && styles.report]}>
+        {isOpen ? (
+          <SessionReport log={entry} records={records} exerciseOf={exerciseOf} />
+        ) : (
+          <SessionGlance entry={entry} exerciseOf={exerciseOf} />
+        )}
       </Column>
       <Column style={styles.part}>
         <CommentThread feedback={feedback} otherName={athleteName} />
-        {(!feedback.isReviewed || feedback.unread.length > 0) && (
+        <Row>
           <Button
-            variant="strong"
-            icon="checkmark"
-            label={t('coach.review.mark')}
-            onPress={feedback.markReviewed}
+            variant="quiet"
+            aria-expanded={isOpen}
+            label={t(isOpen ? 'coach.review.less' : 'coach.review.details')}
+            onPress={() => setOpen(!isOpen)}
           />
-        )}
+          {(!feedback.isReviewed || feedback.unread.length > 0) && (
+            <Button
+              grow
+              variant="strong"
+              icon="checkmark"
+              label={t('coach.review.mark')}
+              onPress={feedback.markReviewed}
+            />
+          )}
+        </Row>
       </Column>
     </ListCard>
   );
@@ -57,6 +72,6 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   card: { marginBottom: spacing.sm, borderColor: colors.borderStrong },
-  part: { padding: spacing.md },
+  part: { paddingHorizontal: 14, paddingVertical: spacing.md },
   report: { paddingHorizontal: spacing.sm, backgroundColor: colors.page },
 }));
