@@ -34,3 +34,10 @@ export function calendarEntries<Workout extends ScheduledWorkout>(
     }));
   return [...played, ...unplayed];
 }
+
+export type ShownStatus = WorkoutStatus | 'missed';
+
+/** A workout that is still planned after its day shows as missed. It can be played all the same. */
+export function shownStatus({ status, date }: CalendarEntry, today: Day): ShownStatus {
+  return status === 'planned' && date < today ? 'missed' : status;
+}

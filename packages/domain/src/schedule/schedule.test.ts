@@ -1,4 +1,4 @@
-import { calendarEntries, runningPrograms } from '.';
+import { calendarEntries, runningPrograms, shownStatus } from '.';
 
 const workout = (id, date, fields = {}) => ({
   id,
@@ -42,4 +42,10 @@ describe('runningPrograms', () => {
       { assignmentId: 'block', remaining: [{ id: 'today' }, { id: 'last' }], endsOn: '2027-03-12' },
     ]);
   });
+});
+
+it('shows a planned workout as missed from the day after', () => {
+  const [entry] = calendarEntries([workout('w', '2027-03-08')], []);
+  expect(shownStatus(entry, '2027-03-08')).toBe('planned');
+  expect(shownStatus(entry, '2027-03-09')).toBe('missed');
 });

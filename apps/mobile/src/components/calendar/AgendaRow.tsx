@@ -1,3 +1,4 @@
+import { shownStatus } from '@rackside/domain/schedule';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useCoachLinks } from '@/hooks/useCoachLinks';
 import { useFormat } from '@/hooks/useFormat';
 import { useRepositories } from '@/hooks/useRepositories';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 
 import { DayPickerSheet } from './DayPicker';
@@ -17,6 +19,7 @@ import { StatusTag } from './WorkoutStatus';
 export function AgendaRow({ athleteId, entry }: { athleteId: string; entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const userId = useUser().id;
   const { coachNameOf } = useCoachLinks();
   const { scheduledWorkouts } = useRepositories();
@@ -44,7 +47,7 @@ export function AgendaRow({ athleteId, entry }: { athleteId: string; entry: Entr
       title={name}
       subtitle={
         <Row wrap>
-          <StatusTag status={status} />
+          <StatusTag status={shownStatus(entry, today)} />
           {origin && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
               {origin}

@@ -1,5 +1,5 @@
 import { addMonths, monthOf, weeksOfMonth, type Day, type Month } from '@rackside/domain/calendar';
-import type { WorkoutStatus } from '@rackside/domain/schedule';
+import type { ShownStatus } from '@rackside/domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,7 @@ type Props = {
   min?: Day;
   max?: Day;
   /** The workouts on a day, drawn as marks under its number. */
-  statusesOn?: (day: Day) => WorkoutStatus[];
+  statusesOn?: (day: Day) => ShownStatus[];
   onMonthChange: (month: Month) => void;
   onSelect: (day: Day) => void;
 };

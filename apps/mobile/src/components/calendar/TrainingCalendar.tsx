@@ -1,4 +1,5 @@
 import { addDays, daysOfMonth, mondayOf, monthOf } from '@rackside/domain/calendar';
+import { shownStatus } from '@rackside/domain/schedule';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -35,7 +36,9 @@ export function TrainingCalendar({ athleteId }: { athleteId: string }): ReactEle
           month={month}
           selected={day}
           statusesOn={(shown) =>
-            (query.data ?? []).filter(({ date }) => date === shown).map(({ status }) => status)
+            (query.data ?? [])
+              .filter(({ date }) => date === shown)
+              .map((entry) => shownStatus(entry, today))
           }
           onMonthChange={setPickedMonth}
           onSelect={setPickedDay}

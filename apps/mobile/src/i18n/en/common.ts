@@ -1,5 +1,5 @@
 import type { Equipment, Muscle, Tracking } from '@rackside/domain/exercise';
-import type { WorkoutStatus } from '@rackside/domain/schedule';
+import type { ShownStatus } from '@rackside/domain/schedule';
 import type { SetKind } from '@rackside/domain/session';
 
 export const common = {
@@ -94,5 +94,6 @@ export const common = {
     in_progress: 'In progress',
     planned: 'Planned',
     skipped: 'Skipped',
-  } satisfies Record<WorkoutStatus, string>,
+    missed: 'Missed',
+  } satisfies Record<ShownStatus, string>,
 };

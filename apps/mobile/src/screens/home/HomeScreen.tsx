@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 
+import { CoachingRow } from './CoachingRow';
 import { CoachNotices } from './CoachNotices';
 import { LinkCoachRow } from './LinkCoachRow';
 import { SyncBanners } from './SyncBanners';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
     >
       <SyncBanners />
       <CoachNotices />
+      {user.role === 'coach' && <CoachingRow />}
       <TodayHero outlook={outlook} />
       {user.role === 'coach' && (
         <Row>
