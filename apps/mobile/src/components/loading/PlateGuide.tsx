@@ -19,6 +19,7 @@ export function PlateGuide({ loadKg, rack }: Props): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   const plates = platesPerSide(loadKg, rack);
+  const isLoaded = plates !== null && plates.length > 0;
 
   function describe(): string {
     if (!plates) {
@@ -37,21 +38,23 @@ export function PlateGuide({ loadKg, rack }: Props): ReactElement {
   }
 
   return (
-    <Row wrap role="group" aria-label={t('player.plates.title')} style={styles.guide}>
-      {plates && plates.length > 0 && (
-        <>
+    <Row role="group" aria-label={t('player.plates.title')} style={styles.guide}>
+      <View>
+        {isLoaded && (
           <Text variant="caption" tone="muted">
             {t('player.plates.perSide')}
           </Text>
-          <Sleeve plates={plates.slice(0, MOST_DRAWN)} heaviest={Math.max(...rack.plates)} />
-        </>
-      )}
-      <Text variant={plates ? 'bodyStrong' : 'caption'} style={styles.words}>
+        )}
+        <Text variant="caption" tone="muted">
+          {t('player.plates.bar', { bar: format.number(rack.bar), unit: rack.unit })}
+        </Text>
+      </View>
+      <Text grow align="right" variant={plates ? 'bodyStrong' : 'caption'}>
         {describe()}
       </Text>
-      <Text variant="caption" tone="muted">
-        {t('player.plates.bar', { bar: format.number(rack.bar), unit: rack.unit })}
-      </Text>
+      {isLoaded && (
+        <Sleeve plates={plates.slice(0, MOST_DRAWN)} heaviest={Math.max(...rack.plates)} />
+      )}
     </Row>
   );
 }
@@ -74,15 +77,12 @@ function Sleeve({ plates, heaviest }: { plates: number[]; heaviest: number }): R
 
 const useStyles = themedStyles((colors) => ({
   guide: {
-    alignContent: 'center',
-    rowGap: 0,
-    minHeight: 42,
+    minHeight: 46,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
     backgroundColor: colors.page,
   },
-  words: { flexGrow: 1 },
   sleeve: { flexDirection: 'row', alignItems: 'center', gap: 1, height: 30, paddingHorizontal: 7 },
   bar: {
     position: 'absolute',
