@@ -150,6 +150,8 @@ test('a record that fails ten times is listed, and can be retried or discarded',
 }) => {
   consoleErrors.allowRefusals(500);
   await page.clock.install();
+  // A socket that reconnects would queue the failed record again by itself.
+  await page.routeWebSocket('**/realtime', () => {});
   await signIn(page, athlete, '/settings');
   const failToSend = async (name: string) => {
     await page.route('**/sync', (route) =>

@@ -2,9 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 type Login = { email: string; password: string };
 
-export async function submitSignIn(page: Page, { email, password }: Login): Promise<void> {
+export async function typeLogin(page: Page, { email, password }: Login): Promise<void> {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
+}
+
+export async function submitSignIn(page: Page, login: Login): Promise<void> {
+  await typeLogin(page, login);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 

@@ -67,7 +67,13 @@ export const ROUTE_NOTES: Record<string, [does: string, gives: string]> = {
   'GET /images/:id': ['Fetches an exercise image.', 'a JPEG'],
   'POST /imports': [
     'Imports a training log, sent as a `text/csv` body.',
-    'the counts added in `workouts`, `sets` and `bodyWeights`, and `skipped: [{ line, reason }]`',
+    '`id`, `source`, `range`, `exercises`, `knownWorkouts`, the counts added in `workouts`, `sets` and `bodyWeights`, and `skipped: [{ line, reason }]`',
   ],
-  'GET /export': ['Exports the data of the user.', 'a CSV or JSON file'],
+  'GET /imports': [
+    'Lists the imports that can be undone.',
+    '`imports: [{ id, source, workouts, sets, bodyWeights, createdAt }]`',
+  ],
+  'DELETE /imports/:id': ['Undoes an import.', NOTHING],
+  'GET /export': ["Exports the user's data.", 'a CSV or JSON file'],
+  'POST /export/email': ["Mails that file to the user's own address.", NOTHING],
 };
