@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays } from '../calendar';
-import { axisAround, axisTicks, dayTicks, thinSeries } from './plot';
+import { axisAround, axisTicks, dayTicks, monthlyAverages, thinSeries } from './plot';
 
 describe('the value axis', () => {
   test.each([
@@ -53,4 +53,14 @@ test('thinning ten years keeps both ends, the peak and the trough', () => {
   expect(thinned.length).toBeLessThanOrEqual(100);
   expect(thinned).toEqual(expect.arrayContaining([0, 1234, 2345, 3649].map((day) => series[day])));
   expect(thinSeries(series.slice(0, 100), 100)).toHaveLength(100);
+});
+
+test('a month is averaged apart from its neighbours', () => {
+  const series = Object.entries({ '2026-12-02': 1, '2026-12-31': 4, '2027-01-01': 5 }).map(
+    ([date, value]) => ({ date, value }),
+  );
+  expect(monthlyAverages(series)).toEqual([
+    { date: '2026-12-02', value: 2.5 },
+    { date: '2027-01-01', value: 5 },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Day, type DayRange } from '../calendar';
+import { addDays, daysBetween, monthOf, type Day, type DayRange } from '../calendar';
 import { roundTo } from '../units';
 import { groupBy } from './groupBy';
 import type { Point, Series } from './series';
@@ -56,4 +56,12 @@ export function thinSeries(series: Series, limit: number): Series {
     kept.add(stretch.reduce((a, b) => (b.value > a.value ? b : a)));
   }
   return series.filter((point) => kept.has(point));
+}
+
+/** One point for each month, on the day of that month's first point. */
+export function monthlyAverages(series: Series): Series {
+  return [...groupBy(series, ({ date }) => monthOf(date)).values()].map((points) => ({
+    date: points[0]!.date,
+    value: points.reduce((sum, { value }) => sum + value, 0) / points.length,
+  }));
 }

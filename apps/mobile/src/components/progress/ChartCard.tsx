@@ -1,7 +1,12 @@
-import { CHART_PERIODS, type Point, type Series } from '@rackside/domain/analytics';
-import { mondayOf, type Day } from '@rackside/domain/calendar';
+import {
+  CHART_PERIODS,
+  monthlyAverages,
+  type Point,
+  type Series,
+} from '@rackside/domain/analytics';
+import { mondayOf, monthOf, type Day } from '@rackside/domain/calendar';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +22,10 @@ import { Plot } from './Plot';
 import { QuietTabs } from './QuietTabs';
 import type { PeriodChoice } from './usePeriod';
 import { useScale, type Quantity } from './useScale';
+
+// These swing from one point to the next, so years of them read only as averages.
+const SWINGING: Quantity[] = ['volume', 'soreness', 'recovery'];
+const MOST_SWINGING_POINTS = 120;
 
 type ChartProps = {
   athleteId: string;
@@ -82,13 +91,21 @@ function Chart({
   const thisMonday = mondayOf(useToday());
   const isOwn = useUser().id === athleteId;
   const [markedDay, setMarkedDay] = useState<Day | null>(null);
+  const isAveraged = SWINGING.includes(quantity) && series.length > MOST_SWINGING_POINTS;
+  const drawn = useMemo(
+    () => (isAveraged ? monthlyAverages(series) : series),
+    [isAveraged, series],
+  );
 
   const [first, latest] = [series[0], series.at(-1)];
   const nextStep = <Hint message={isOwn ? hint : t('progress.chart.clientHint')} />;
   if (!first || !latest) return nextStep;
 
-  const marked = series.find(({ date }) => date === markedDay) ?? latest;
+  const touched = drawn.find(({ date }) => date === markedDay);
+  const marked = touched ?? latest;
   const captionOf = ({ date }: Point): string => {
+    if (touched && isAveraged)
+      return t('progress.chart.average', { month: format.month(monthOf(date)) });
     const day = format.day(date);
     if (quantity === 'volume') {
       return date === thisMonday
@@ -120,7 +137,7 @@ function Chart({
         nextStep
       ) : (
         <Plot
-          series={series}
+          series={drawn}
           scale={scale}
           label={t('progress.chart.summary', {
             title,
@@ -129,9 +146,14 @@ function Chart({
             last: scale.text(latest.value),
             to: format.day(latest.date),
           })}
-          marked={marked}
+          marked={touched ?? drawn.at(-1)!}
           onMark={setMarkedDay}
         />
+      )}
+      {isAveraged && (
+        <Text variant="caption" tone="muted" align="center">
+          {t('progress.chart.averaged')}
+        </Text>
       )}
     </>
   );

@@ -32,6 +32,8 @@ export const progress = {
     latest: 'Latest · {{day}}',
     thisWeek: 'This week so far',
     weekOf: 'Week of {{day}}',
+    average: 'Average of {{month}}',
+    averaged: 'The line shows monthly averages',
     since: 'since {{day}}',
     noChange: 'No change',
     outOf: '{{value}} of {{max}}',
