@@ -1,7 +1,7 @@
 import { addDays, daysBetween, monthOf, type Day, type DayRange } from '../calendar';
 import { roundTo } from '../units';
 import { groupBy } from './groupBy';
-import type { Point, Series } from './series';
+import { mean, type Point, type Series } from './series';
 
 /** Grid lines run from `min` to `max`, `step` apart. */
 export type Axis = { min: number; max: number; step: number };
@@ -62,6 +62,6 @@ export function thinSeries(series: Series, limit: number): Series {
 export function monthlyAverages(series: Series): Series {
   return [...groupBy(series, ({ date }) => monthOf(date)).values()].map((points) => ({
     date: points[0]!.date,
-    value: points.reduce((sum, { value }) => sum + value, 0) / points.length,
+    value: mean(points.map(({ value }) => value)),
   }));
 }
