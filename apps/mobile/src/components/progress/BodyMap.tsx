@@ -1,79 +1,49 @@
-import type { Muscle } from '@rackside/domain/exercise';
-import { useState, type ReactElement } from 'react';
+import { MUSCLES, type Muscle } from '@rackside/domain/exercise';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Body, { type Slug } from 'react-native-body-highlighter';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { Row } from '@/components/ui';
 import { useColors } from '@/theme';
 
-/** Every region is listed, because the library paints any other in its own dark grey. */
-const REGIONS: Record<Slug, Muscle | null> = {
-  chest: 'chest',
-  'upper-back': 'back',
-  'lower-back': 'lower_back',
-  trapezius: 'traps',
-  deltoids: 'shoulders',
-  biceps: 'biceps',
-  triceps: 'triceps',
-  forearm: 'forearms',
-  abs: 'abs',
-  obliques: 'obliques',
-  gluteal: 'glutes',
-  quadriceps: 'quads',
-  hamstring: 'hamstrings',
-  adductors: 'adductors',
-  calves: 'calves',
-  tibialis: null,
-  knees: null,
-  ankles: null,
-  feet: null,
-  hands: null,
-  neck: null,
-  head: null,
-  hair: null,
-};
-const SIDES = ['front', 'back'] as const;
-/** The width of one body at the library's scale of 1. */
-const BODY_WIDTH = 200;
+import { BACK, BODY, FRONT, SILHOUETTE } from './bodyOutlines';
+
+const HALVES = [FRONT, BACK].flatMap((outlines, place) =>
+  [1, -1].map((mirror) => ({
+    outlines,
+    transform: `translate(${(place + 0.5) * BODY.width} 0) scale(${mirror} 1)`,
+  })),
+);
 
 type Props = {
   /** What a screen reader says in place of the picture. */
   label: string;
   /** A muscle without a colour stays grey. */
   colorOf: (muscle: Muscle) => string | undefined;
-  maxWidth?: number;
 };
 
 /** The front and the back of the body side by side, in a square. */
-export function BodyMap({ label, colorOf, maxWidth = 2 * BODY_WIDTH }: Props): ReactElement {
-  const grey = useColors().borderStrong;
-  const [width, setWidth] = useState(0);
-  const regions = Object.entries(REGIONS).map(([slug, muscle]) => ({
-    slug: slug as Slug,
-    color: (muscle && colorOf(muscle)) ?? grey,
-  }));
-
+export function BodyMap({ label, colorOf }: Props): ReactElement {
+  const colors = useColors();
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={label}
-      gap="none"
-      style={[styles.bodies, { maxWidth }]}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
-      {width > 0 &&
-        SIDES.map((side) => (
-          <View key={side} aria-hidden style={styles.body}>
-            <Body side={side} data={regions} scale={width / 2 / BODY_WIDTH} border="none" />
-          </View>
+    <View accessible role="img" aria-label={label} style={styles.bodies}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${2 * BODY.width} ${BODY.height}`}>
+        {HALVES.map(({ outlines, transform }) => (
+          <G key={transform} transform={transform}>
+            <Path d={SILHOUETTE} fill={colors.fill} />
+            {MUSCLES.filter((muscle) => muscle in outlines).map((muscle) => (
+              <Path
+                key={muscle}
+                d={outlines[muscle]?.join('')}
+                fill={colorOf(muscle) ?? colors.borderStrong}
+              />
+            ))}
+          </G>
         ))}
-    </Row>
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bodies: { alignSelf: 'center', width: '100%', aspectRatio: 1 },
-  // The library makes every region pressable, and none has anything to do here.
-  body: { flex: 1, pointerEvents: 'none' },
+  bodies: { alignSelf: 'center', width: '100%', maxWidth: 400, aspectRatio: 1 },
 });

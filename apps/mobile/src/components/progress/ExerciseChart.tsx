@@ -57,6 +57,7 @@ export function ExerciseChart({ athleteId, exercise, lastDate, children }: Props
       period={period}
       aside={
         <QuietTabs
+          compact
           label={t('progress.strength.measure')}
           options={measures.map((value) => ({
             value,

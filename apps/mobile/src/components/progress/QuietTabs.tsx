@@ -8,6 +8,8 @@ type Props<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
+  /** For beside a title. On a phone, tabs that grow would take the whole row from it. */
+  compact?: boolean;
   onChange: (value: Value) => void;
 };
 
@@ -16,6 +18,7 @@ export function QuietTabs<Value extends string>({
   label,
   options,
   value,
+  compact,
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function QuietTabs<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isChosen}
-            style={styles.tab}
+            style={[styles.tab, !compact && styles.growing]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.pill, isChosen && styles.chosen]}>
@@ -46,12 +49,12 @@ export function QuietTabs<Value extends string>({
 const useStyles = themedStyles((colors) => ({
   tabs: { marginVertical: -spacing.sm },
   tab: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: layout.minTarget,
     minHeight: layout.minTarget,
   },
+  growing: { flexGrow: 1 },
   pill: { paddingHorizontal: spacing.sm, paddingVertical: 6, borderRadius: radius.chip },
   chosen: { backgroundColor: colors.fill },
 }));
