@@ -7,6 +7,7 @@ import {
   restField,
   rpeField,
   setsField,
+  parseDecimal,
   typedNumber,
 } from '.';
 
@@ -31,6 +32,14 @@ it.each([
   [',5', 0.5],
 ])('reads the typed load "%s" as %d', (text, load) => {
   expect(typedNumber(loadField).parse(text)).toBe(load);
+});
+
+it.each([
+  ['٨٢٫٥', 82.5],
+  ['۱۰۹', 109],
+  ['−2,5', -2.5],
+])('reads %s, as a phone in another region writes it', (text, value) => {
+  expect(parseDecimal(text)).toBe(value);
 });
 
 it('says why typed text is not a load', () => {

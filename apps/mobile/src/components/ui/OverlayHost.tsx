@@ -11,6 +11,7 @@ import { Button } from './Button';
 import { Card, Hero } from './Card';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { LayerStack } from './Layer';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 import type { Tone } from './tone';
@@ -32,11 +33,21 @@ const TOASTS: ToastConfig = {
   error: toastWith('alert-circle', 'danger'),
 };
 
+/** Mounted once, after the screens. It shows everything that stands above them. */
+export function OverlayHost(): ReactElement {
+  return (
+    <>
+      <PromptHost />
+      <LayerStack />
+    </>
+  );
+}
+
 /**
  * Shows toasts and the `confirm` dialog. There is one at the root and one inside each sheet,
- * because a phone draws nothing from outside a modal on top of it.
+ * because a sheet covers everything outside it.
  */
-export function OverlayHost({ sheetId }: { sheetId?: string }): ReactElement {
+export function PromptHost({ sheetId }: { sheetId?: string }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const asking = useOverlays((state) => (state.sheets.at(-1) === sheetId ? state.asking : null));

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing, themedStyles } from '@/theme';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Flex';
+import { FormScroll } from './FormScroll';
 import { Text } from './Text';
 
 /** Goes back, or to Home when the screen was opened by its address. */
@@ -84,10 +85,9 @@ export function Screen({
         {actions && <Row>{actions}</Row>}
       </Row>
       {scroll ? (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             column,
             styles.content,
@@ -95,7 +95,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <Column grow style={[column, !footer && { paddingBottom: homeBar }]}>
           {children}

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, ThemeProvider, useColors } from '@/theme';
+
+import { Layer } from './Layer';
 
 type Props = {
   label: string;
@@ -16,13 +18,7 @@ export function Scrim({ label, anchor, onDismiss, children }: Props): ReactEleme
   const backgroundColor = useColors().scrim;
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <Layer label={label} onDismiss={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.window, { justifyContent: anchor, paddingTop, backgroundColor }]}
@@ -36,7 +32,7 @@ export function Scrim({ label, anchor, onDismiss, children }: Props): ReactEleme
         {/* What opens from inside a hero must not keep its navy colours. */}
         <ThemeProvider>{children}</ThemeProvider>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { layout, radius, spacing, themedStyles, useColors } from '@/theme';
@@ -31,6 +31,11 @@ export function Select<Value extends string>({
   const dropdown = useRef<IDropdownRef>(null);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? field.label;
+
+  const open = (): void => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    dropdown.current?.open();
+  };
 
   const choose = (option: Option<Value>): void => {
     dropdown.current?.close();
@@ -71,7 +76,7 @@ export function Select<Value extends string>({
         <Touchable
           aria-label={shown === field.label ? shown : `${field.label}: ${shown}`}
           style={[outline.box, styles.line, Boolean(field.error) && outline.invalid]}
-          onPress={() => dropdown.current?.open()}
+          onPress={open}
         >
           <Text grow numberOfLines={1} tone={chosen ? 'neutral' : 'muted'}>
             {shown}
@@ -93,6 +98,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: spacing.md,
   },
   list: {
+    // The library adds Android's status bar to a position that, edge to edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
     marginVertical: spacing.xs,
     borderRadius: radius.button,
     borderWidth: 1,

@@ -1,6 +1,5 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +8,8 @@ import { layout, radius, spacing, themedStyles, useIsDesk } from '@/theme';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Flex';
-import { OverlayHost } from './OverlayHost';
+import { FormScroll } from './FormScroll';
+import { PromptHost } from './OverlayHost';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -26,10 +26,7 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/**
- * Rises from the bottom on a phone and floats in the middle at a desk. iOS shows a second sheet
- * only if it is rendered inside the first.
- */
+/** Rises from the bottom on a phone and floats in the middle at a desk. */
 export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
   const id = useId();
   const isDesk = useIsDesk();
@@ -45,7 +42,7 @@ export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | 
   return (
     <Scrim label={props.title} anchor={isDesk ? 'center' : 'flex-end'} onDismiss={props.onClose}>
       <Panel floating={isDesk} {...props} />
-      <OverlayHost sheetId={id} />
+      <PromptHost sheetId={id} />
     </Scrim>
   );
 }
@@ -93,13 +90,9 @@ function Panel({
         />
       </Row>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <Column grow style={styles.content}>
           {children}

@@ -37,6 +37,7 @@ export function Meter({
       <View
         style={[
           styles.bar,
+          styles.filled,
           { width: `${Math.min(1, fraction) * 100}%`, backgroundColor: colors[INK[tone]] },
         ]}
       />
@@ -47,4 +48,6 @@ export function Meter({
 const styles = StyleSheet.create({
   stat: { flexGrow: 1, flexShrink: 1 },
   bar: { height: 5, borderRadius: radius.round },
+  // In the flow, a phone would take its percentage of all the room in a row, and widen the bar.
+  filled: { position: 'absolute' },
 });

@@ -1,7 +1,7 @@
 import { parseDecimal } from '@rackside/domain/validation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { formatInput } from '@/i18n/format';
 import { fonts } from '@/theme';
@@ -19,6 +19,13 @@ export type StepperProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
   max?: number;
   decimal?: boolean;
 };
+
+// The keypads that `inputMode` names have no minus sign.
+const SIGNED_KEYPAD = Platform.select<Pick<TextFieldProps, 'keyboardType' | 'inputMode'>>({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'numeric' },
+  default: { inputMode: 'text' },
+});
 
 /** A number to type, or to nudge with a thumb. Two fit side by side from 360 px. */
 export function Stepper({
@@ -38,7 +45,7 @@ export function Stepper({
 
   return (
     <TextField
-      inputMode={decimal ? 'decimal' : 'numeric'}
+      {...(min < 0 ? SIGNED_KEYPAD : { inputMode: decimal ? 'decimal' : 'numeric' })}
       returnKeyType="done"
       selectTextOnFocus
       maxFontSizeMultiplier={MAX_NUMERAL_SCALE}

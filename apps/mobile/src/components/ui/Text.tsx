@@ -25,8 +25,11 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const color = useColors()[INK[tone]];
+  // A phone's screen reader says a label in place of the text, so a timer would lose its time.
+  const text = props['aria-label'] && typeof props.children === 'string' ? props.children : null;
   return (
     <NativeText
+      accessibilityValue={text ? { text } : undefined}
       maxFontSizeMultiplier={variant.startsWith('numeral') ? MAX_NUMERAL_SCALE : 2}
       style={[
         typography[variant],

@@ -1,6 +1,13 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  startTransition,
+  useOptimistic,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fonts, spacing, useColors } from '@/theme';
 
@@ -26,6 +33,8 @@ export function TextField({
   leading,
   trailing,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -33,6 +42,9 @@ export function TextField({
   const colors = useColors();
   const outline = useFieldStyles();
   const [isFocused, setFocused] = useState(false);
+  // A value from outside a phone's sheet comes one render late, which would move the cursor.
+  const [shown, showAtOnce] = useOptimistic(value);
+  const hasKeypad = props.inputMode === 'numeric' || props.inputMode === 'decimal';
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
       <Row
@@ -43,8 +55,15 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          value={shown}
+          // An iPhone's keypad has no key that closes it, unless one is named.
+          returnKeyType={hasKeypad ? 'done' : undefined}
           placeholderTextColor={colors.muted}
           style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
+          onChangeText={(text) => {
+            if (Platform.OS !== 'web') startTransition(() => showAtOnce(text));
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
