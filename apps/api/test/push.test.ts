@@ -67,6 +67,31 @@ test('settings change through sync, and the role, address and share ID do not', 
   expect(users).toEqual([{ ...user.user, units: 'lb', updatedAt: expect.any(String) }]);
 });
 
+test('a field that an edit leaves out keeps its value, and a null clears it', async () => {
+  const program = aProgram(user);
+  const [exercise, session] = [anExercise(user), aSession(user)];
+  const extras = { notifications: false, welcomeProgramId: program.id };
+  await user.save([
+    upsert('programs', program),
+    edit('users', user.user, extras),
+    upsert('exercises', { ...exercise, tracking: 'timed' }),
+    upsert('sessions', { ...session, name: 'Lower A', recovery: 7, snapshot: { items: [] } }),
+    remove('exercises', exercise),
+  ]);
+
+  const settings = { id: user.id, displayName: 'Casey', units: 'lb', defaultRestSec: 60 };
+  await user.save([
+    edit('users', settings),
+    edit('exercises', exercise),
+    edit('sessions', session),
+  ]);
+  expect(await user.pull()).toMatchObject({
+    users: [{ ...settings, ...extras }],
+    exercises: [{ tracking: 'timed', deletedAt: null }],
+    sessions: [{ name: 'Lower A', recovery: null, snapshot: { items: [] } }],
+  });
+});
+
 test('a routine is replaced whole, and its item ids are its own', async () => {
   const [first, second, third] = [anItem(), anItem({ order: 1 }), anItem({ order: 2 })];
   const routine = aRoutine(user, { items: [first, second, third] });

@@ -124,6 +124,16 @@ function merge(batch: Batch, edit: Edit, sent: MutableRow): PushResult {
   return applied(edit);
 }
 
+/** A field that an upsert leaves out keeps its stored value, except that the row is live again. */
+function rowAfter(edit: Edit, stored: object = {}): Rows[TableName] {
+  const row = { ...stored, ...edit.payload } as Rows[TableName];
+  if (edit.op === 'delete') return { ...row, deletedAt: edit.payload.updatedAt };
+  const kept = Object.entries(stored).filter(
+    ([field]) => field !== 'deletedAt' && edit.omitted.includes(field),
+  );
+  return { ...row, ...Object.fromEntries(kept) };
+}
+
 export function applyEdit(batch: Batch, edit: Edit): PushResult {
   const { ledger, actor } = batch;
   const { table, payload } = edit;
@@ -137,9 +147,7 @@ export function applyEdit(batch: Batch, edit: Edit): PushResult {
   if (edit.op === 'upsert' && ownerId !== claimedOwner(edit, actor)) return forbidden(edit.id);
   if (byId && !viewOf(actor.id, byId)) return forbidden(edit.id);
 
-  const tombstone = edit.op === 'delete' && { deletedAt: edit.payload.updatedAt };
-  const sent = { ...byId?.row, ...payload, ...tombstone } as Rows[TableName];
-  const row = admitRow(actor, table, sent, byId?.row);
+  const row = admitRow(actor, table, rowAfter(edit, byId?.row), byId?.row);
   if (!row) return forbidden(edit.id);
 
   const incoming: StoredRow = { table, ownerId, writeId: edit.id, row };

@@ -16,6 +16,8 @@ export type Upsert<T extends WritableTable = WritableTable> = {
   op: 'upsert';
   table: T;
   payload: Payload<T>;
+  /** The fields that were not sent. `payload` holds their defaults. */
+  omitted: string[];
 };
 type Deletion = {
   id: string;
@@ -54,8 +56,9 @@ export function parseItem({ id, table, op, payload }: UncheckedItem): ParsedItem
   if (!schema || table === 'coachLinks') return forbidden(id);
 
   const parsed = schema.safeParse(payload);
-  if (parsed.success) return { id, table, op, payload: parsed.data } as Edit;
-  return rejected(id, parsed.error.issues[0]?.message ?? 'That record is not valid');
+  if (!parsed.success) return rejected(id, parsed.error.issues[0]!.message);
+  const omitted = Object.keys(parsed.data).filter((field) => !(field in (payload as object)));
+  return { id, table, op, payload: parsed.data, omitted } as Edit;
 }
 
 export function isEdit(item: ParsedItem): item is Edit {

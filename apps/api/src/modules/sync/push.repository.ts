@@ -81,10 +81,8 @@ export async function findRowsConcerned(
   const stored = await findReferenced(tx, targets);
   const parents = [
     ...upserts.flatMap(({ table, payload }) => factsOf(table, payload).parents),
-    // A notice about a row that a coach deletes names that row's parent.
-    ...stored.flatMap((each) =>
-      each.ownerId === actor.id ? [] : factsOf(each.table, each.row).parents,
-    ),
+    // A delete names none of its row's parents, and an upsert can leave some out.
+    ...stored.flatMap(({ table, row }) => factsOf(table, row).parents),
   ];
   return [
     ...stored,
