@@ -5,8 +5,10 @@ import { createSmtpMailer } from '../../src/modules/mail/smtpMailer';
 import {
   addUser,
   anExercise,
+  aRoutine,
   aSession,
   aSet,
+  remove,
   startServer,
   upsert,
   type TestServer,
@@ -80,6 +82,24 @@ test('the JSON export holds every row that a device would pull', async () => {
         .map((row) => [row.id, row]),
     );
   expect(byId(await user.call('GET', '/export?format=json'))).toEqual(byId(pulled));
+});
+
+test('the JSON export keeps a deleted exercise and routine that past training names', async () => {
+  const lifter = await addUser(server, 'athlete', 'Blair');
+  const [exercise, routine] = [anExercise(lifter), aRoutine(lifter)];
+  const session = aSession(lifter, { routineId: routine.id });
+  await lifter.save([
+    upsert('exercises', exercise),
+    upsert('routines', routine),
+    upsert('sessions', session),
+    upsert('setLogs', aSet(session, { exerciseId: exercise.id })),
+    remove('exercises', exercise),
+    remove('routines', routine),
+  ]);
+  expect(await lifter.call('GET', '/export?format=json')).toMatchObject({
+    exercises: [{ id: exercise.id, name: exercise.name, deletedAt: expect.any(String) }],
+    routines: [{ id: routine.id, name: routine.name, deletedAt: expect.any(String) }],
+  });
 });
 
 test('an export can be sent to the account’s own address', async () => {

@@ -5,7 +5,12 @@ import type { Queryable } from '../../db/database';
 import { findRowsWhere } from '../sync/rows.repository';
 import { SYNCED_TABLES } from '../sync/syncedTables';
 
-/** A user's rows of one table, less the deleted ones. */
+export const SESSIONS_PER_QUERY = 100;
+
+/** Deleting an exercise or a routine only hides it, since past training still names it. */
+const KEPT_WHOLE: TableName[] = ['users', 'exercises', 'routines'];
+
+/** A user's rows of one table, less those that are gone. */
 export async function findOwned<T extends Exclude<TableName, 'setLogs'>>(
   db: Queryable,
   table: T,
@@ -13,8 +18,8 @@ export async function findOwned<T extends Exclude<TableName, 'setLogs'>>(
 ): Promise<Rows[T][]> {
   const { owner, alsoPulledBy } = SYNCED_TABLES[table];
   const isOwned = `(${owner} = $1 or ${alsoPulledBy?.owner ?? owner} = $1)`;
-  const isLive = table === 'users' ? 'true' : 'deleted_at is null';
-  return (await findRowsWhere(db, table, `${isOwned} and ${isLive}`, [ownerId])).map(
+  const isKept = KEPT_WHOLE.includes(table) ? 'true' : 'deleted_at is null';
+  return (await findRowsWhere(db, table, `${isOwned} and ${isKept}`, [ownerId])).map(
     ({ row }) => row,
   );
 }
@@ -25,5 +30,3 @@ export async function findSetsOf(db: Queryable, sessions: { id: string }[]): Pro
   ]);
   return stored.map(({ row }) => row);
 }
-
-export const SESSIONS_PER_QUERY = 100;
