@@ -1,7 +1,7 @@
 import { templateBySlug } from '@rackside/domain/library';
 
 import { addUser, aWeighIn, startServer, upsert, type TestServer, type TestUser } from '../support';
-import { FITNOTES_HEADER, historyOf, STRONG, upload } from './files';
+import { FITNOTES_HEADER, historyOf, STRONG, STRONG_HEADER, upload } from './files';
 
 const NOTHING = { sessions: [], customs: [], bodyWeights: {} };
 
@@ -142,5 +142,20 @@ test.each([
   expect(await upload(user, file(), query)).toEqual({
     status,
     body: { message: expect.stringMatching(message) },
+  });
+});
+
+test.each([
+  ['1900-01-01 00:10:00', 'Asia/Kolkata'],
+  ['1900-01-01T00:10:00Z', 'America/Los_Angeles'],
+  ['2999-12-31 23:30:00', 'America/Los_Angeles'],
+])('%s in %s is out of range, and only its row is skipped', async (date, timeZone) => {
+  const rows = [date, '2999-12-31T23:30:00+00:00'].map(
+    (start) => `${start},A,1h,Squat,1,50,5,0,0,,,`,
+  );
+  const csv = [STRONG_HEADER, ...rows].join('\n');
+  expect((await upload(user, csv, `unit=kg&timeZone=${timeZone}`)).body).toMatchObject({
+    sets: 1,
+    skipped: [{ line: 2, reason: 'The year must be from 1900 to 2999' }],
   });
 });

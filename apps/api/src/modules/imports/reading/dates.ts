@@ -2,11 +2,11 @@ import { TZDate } from '@date-fns/tz';
 import { localDay, type Day } from '@rackside/domain/calendar';
 import { plainWords } from '@rackside/domain/library';
 import { IMPORT_QUESTIONS, type DateOrder, type ImportQuery } from '@rackside/domain/transfer';
-import { dayField } from '@rackside/domain/validation';
+import { dayField, instantField } from '@rackside/domain/validation';
 
 import { HttpError } from '../../../errors';
 import type { Sheet } from './sheet';
-import { Unfit } from './unfit';
+import { fitted, Unfit } from './unfit';
 
 export type Moment = {
   day: Day;
@@ -82,6 +82,11 @@ function fromSerial(serial: string): string {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+/** A time zone or a workout's length can carry a day that is in range out of it. */
+export function fittedInstant(ms: number): number {
+  return Date.parse(fitted(instantField, new Date(ms).toISOString()));
+}
+
 export type DateReader = (text: string, line: number) => Moment;
 
 export function createDateReader(sheet: Sheet, { timeZone, dateOrder }: ImportQuery): DateReader {
@@ -122,12 +127,13 @@ export function createDateReader(sheet: Sheet, { timeZone, dateOrder }: ImportQu
     const extraMs = Math.round(Number(secondText.replace(',', '.')) * 1000);
     if (!zone) {
       const local = new TZDate(year, month - 1, dayOfMonth, hour, Number(minuteText), timeZone);
-      return { day, minute: clock ? minute : day, ms: local.getTime() + extraMs };
+      return { day, minute: clock ? minute : day, ms: fittedInstant(local.getTime() + extraMs) };
     }
     const isUtc = /^[a-z]/i.test(zone);
     const ms = Date.parse(minute + (isUtc ? 'Z' : zone.padEnd(5, '0'))) + extraMs;
     if (Number.isNaN(ms)) throw new Unfit(`“${text}” is not a date`);
-    return { day: isUtc ? localDay(new TZDate(ms, timeZone)) : day, minute, ms };
+    const ownDay = isUtc ? fitted(dayField, localDay(new TZDate(ms, timeZone))) : day;
+    return { day: ownDay, minute, ms: fittedInstant(ms) };
   }
 
   // Every set of a workout repeats its date.

@@ -2,7 +2,7 @@ import { recoveryField } from '@rackside/domain/session';
 import { numberIn } from '@rackside/domain/validation';
 
 import type { Amounts } from './amounts';
-import type { DateReader, Moment } from './dates';
+import { fittedInstant, type DateReader, type Moment } from './dates';
 import type { Column } from './dialects';
 import type { LoggedWorkout } from './logbook.types';
 import { readSoreness, withoutFormulaGuard } from './ownCells';
@@ -31,13 +31,15 @@ export function openWorkout({ sheet, amounts, readDate }: Readers, row: Row): Lo
   }
 
   const start = dateIn('start');
-  const seconds = detail('duration', () => fitted(lengthField, amounts.seconds(row, 'duration')));
+  const endByLength = detail('duration', () =>
+    fittedInstant(start.ms + fitted(lengthField, amounts.seconds(row, 'duration')) * 1000),
+  );
   return {
     line: row.line,
     name: withoutFormulaGuard(cell(row, 'workout')),
     start,
     date: detail('day', () => dateIn('day').day) ?? start.day,
-    endMs: detail('end', () => dateIn('end').ms) ?? start.ms + (seconds ?? 0) * 1000,
+    endMs: detail('end', () => dateIn('end').ms) ?? endByLength ?? start.ms,
     recovery:
       detail('recovery', () => fitted(recoveryField, amounts.number(row, 'recovery'))) ?? null,
     soreness: detail('soreness', () => readSoreness(cell(row, 'soreness'))) ?? [],
