@@ -2,7 +2,7 @@ import type { Actor } from '@rackside/domain/sync';
 
 import type { Queryable } from '../../db/database';
 
-type Identity = Pick<Actor, 'id' | 'role'>;
+export type Identity = Pick<Actor, 'id' | 'role'>;
 
 export async function findActor(tx: Queryable, { id, role }: Identity): Promise<Actor> {
   const links = await tx.query<{ coachId: string; athleteId: string }>(
@@ -20,11 +20,12 @@ export async function findActor(tx: Queryable, { id, role }: Identity): Promise<
 
 /**
  * Makes this transaction the only writer of these users' rows and links. Locks are taken in one
- * order everywhere, so two transactions never wait for each other.
+ * order everywhere, so two transactions never wait for each other. Gives those who still exist.
  */
-export async function lockOwners(tx: Queryable, ownerIds: readonly string[]): Promise<void> {
-  await tx.query(
-    'select from sync_counters where owner_id = any($1) order by owner_id for no key update',
+export async function lockOwners(tx: Queryable, ownerIds: readonly string[]): Promise<string[]> {
+  const locked = await tx.query<{ id: string }>(
+    'select owner_id as id from sync_counters where owner_id = any($1) order by owner_id for no key update',
     [ownerIds],
   );
+  return locked.map(({ id }) => id);
 }

@@ -1,13 +1,12 @@
 import { IMAGE_LIMITS, imagePath, MEGABYTE } from '@rackside/domain/exercise';
-import { idField } from '@rackside/domain/validation';
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
 
 import type { App, Context } from '../../context';
 import { acceptFiles } from '../../middlewares/fileBody';
+import { idParams } from '../params';
 import { readImage, saveImage } from './images.service';
 
-const schema = { params: z.object({ id: idField }) };
+const schema = { params: idParams };
 
 // Access can end at any moment, so only the app's own store keeps a copy.
 function sendJpeg(reply: FastifyReply, jpeg: Buffer): FastifyReply {

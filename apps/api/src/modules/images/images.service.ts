@@ -2,7 +2,8 @@ import { IMAGE_LIMITS } from '@rackside/domain/exercise';
 
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
-import { findActor, lockOwners } from '../access/access.repository';
+import { findActor } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import { countUploads, deleteUnused, findJpeg, insertJpeg } from './images.repository';
 import { reencode } from './reencode';
@@ -30,7 +31,7 @@ export async function saveImage(
 ): Promise<void> {
   const jpeg = await reencode(upload);
   await database.transaction(async (tx) => {
-    await lockOwners(tx, [caller.id]);
+    await lockCaller(tx, caller.id);
     await deleteUnused(tx, caller.id);
     await insertJpeg(tx, caller.id, path, jpeg);
     if ((await countUploads(tx, caller.id)) > IMAGE_LIMITS.perAccount) {

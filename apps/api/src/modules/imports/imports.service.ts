@@ -7,7 +7,7 @@ import type { ImportQuery, ImportReport, PastImport } from '@rackside/domain/tra
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { inSlices } from '../../slices';
-import { lockOwners } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import { saveRows } from '../sync/rows.repository';
 import { findFirstLogged, findHoldings, findImports, saveImport } from './imports.repository';
 import type { Receipt } from './imports.types';
@@ -84,7 +84,7 @@ export async function importFile(
   const { snapshot, transaction } = context.database;
 
   const result = await (query.dryRun ? snapshot : transaction)(async (tx) => {
-    if (!query.dryRun) await lockOwners(tx, [athleteId]);
+    if (!query.dryRun) await lockCaller(tx, athleteId);
     const now = context.clock().toISOString();
     const holdings = await findHoldings(tx, athleteId);
     const matching = matchExercises(logbook.exercises, query.matches, holdings, now);

@@ -5,7 +5,7 @@ import { nextStamp, SERVER_WRITE, type StoredRow } from '@rackside/domain/sync';
 
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
-import { lockOwners } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import { findRows } from '../sync/rows.repository';
 import { findUnusedExercises, markUndone } from './imports.repository';
 import { saveInSlices } from './imports.service';
@@ -13,7 +13,7 @@ import { saveInSlices } from './imports.service';
 /** Takes back what an import added. A body weight edited since, and an exercise in use, stay. */
 export async function undoImport(context: Context, athleteId: string, id: string): Promise<void> {
   await context.database.transaction(async (tx) => {
-    await lockOwners(tx, [athleteId]);
+    await lockCaller(tx, athleteId);
     const receipt = await markUndone(tx, athleteId, id);
     if (!receipt) throw new HttpError(404, 'There is no such import to undo');
     const now = context.clock();

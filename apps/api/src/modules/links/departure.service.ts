@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { LostRace, type Queryable } from '../../db/database';
-import { lockOwners } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import { eraseMentions, findContacts } from './departure.repository';
 
 /**
@@ -13,7 +13,7 @@ export async function detachUser(
   userId: string,
 ): Promise<{ ownerId: string }[]> {
   const contacts = await findContacts(tx, userId);
-  await lockOwners(tx, [userId, ...contacts]);
+  await lockCaller(tx, userId, contacts);
   const isNew = (id: string): boolean => !contacts.includes(id);
   if ((await findContacts(tx, userId)).some(isNew)) throw new LostRace('Someone linked meanwhile');
 

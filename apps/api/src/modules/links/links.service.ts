@@ -13,7 +13,7 @@ import type { TrainingPlan } from '@rackside/domain/sync';
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { HttpError } from '../../errors';
-import { lockOwners } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import { deliverPlan, planOf, type Delivery } from '../assignments/assignments.service';
 import type { Caller } from '../auth/auth.types';
 import { findRow } from '../sync/rows.repository';
@@ -50,11 +50,12 @@ async function welcomePlanOf(tx: Queryable, coach: User): Promise<TrainingPlan |
 /** Changes links with both ends locked, which waits out any write that relied on them. */
 async function changeLinks<Result>(
   { database, announce }: Context,
+  callerId: string,
   links: LinkEnds[],
   change: (tx: Queryable) => Promise<Result>,
 ): Promise<Result> {
   const result = await database.transaction(async (tx) => {
-    await lockOwners(tx, usersOf(links));
+    await lockCaller(tx, callerId, usersOf(links));
     return change(tx);
   });
   announce(usersOf(links).map((ownerId) => ({ ownerId })));
@@ -90,7 +91,7 @@ export async function linkCoach(
   const { id: coachId } = await coachWith(context.database, shareId, caller);
   const ends = { coachId, athleteId: caller.id };
 
-  const { saved, ...response } = await changeLinks(context, [ends], async (tx) => {
+  const { saved, ...response } = await changeLinks(context, caller.id, [ends], async (tx) => {
     const existing = await findActiveLink(tx, ends);
     if (existing) return { link: existing, alreadyLinked: true, ...NOTHING_DELIVERED };
 
@@ -110,12 +111,12 @@ export async function unlink(context: Context, caller: Caller, linkId: string): 
   const link = await findRow(context.database, 'coachLinks', linkId);
   if (!link) throw new HttpError(404, 'This link no longer exists');
   if (!usersOf([link]).includes(caller.id)) throw new HttpError(403, 'This is not your link');
-  await changeLinks(context, [link], (tx) => endLink(tx, linkId, context.clock()));
+  await changeLinks(context, caller.id, [link], (tx) => endLink(tx, linkId, context.clock()));
 }
 
 /** A link carries both names, so that each end can show the other's without a connection. */
 export async function refreshLinkNames(context: Context, userId: string): Promise<void> {
   const links = await findMisnamedLinks(context.database, userId);
   if (links.length === 0) return;
-  await changeLinks(context, links, (tx) => renameLinks(tx, links, context.clock()));
+  await changeLinks(context, userId, links, (tx) => renameLinks(tx, links, context.clock()));
 }

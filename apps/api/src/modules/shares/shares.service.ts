@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { HttpError } from '../../errors';
 import { newShareId } from '../../ids';
-import { lockOwners } from '../access/access.repository';
+import { lockCaller } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import { findCustomExercises, findExerciseCopies } from '../sync/copies.repository';
 import { openLedger, saveLedger } from '../sync/ledger';
@@ -69,7 +69,7 @@ export async function copyShare(
   { routineId }: RoutineCopy,
 ): Promise<RoutineCopy> {
   const saved = await context.database.transaction(async (tx) => {
-    await lockOwners(tx, [caller.id]);
+    await lockCaller(tx, caller.id);
     if (await ownRoutine(tx, caller, routineId)) return [];
 
     const source = await routineWith(tx, code);
