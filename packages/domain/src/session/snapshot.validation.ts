@@ -20,7 +20,7 @@ const progressionReasonSchema = z.object({
   kind: z.enum(['advance', 'climb', 'repeat', 'back_off']),
   changeKg: loadField,
   /** The reps of each set last time, or the seconds of each hold. */
-  made: z.array(z.int().positive()).max(LIMITS.plannedSets),
+  made: z.array(z.int().min(1)).max(LIMITS.plannedSets),
   misses: z.int().nonnegative(),
 });
 export type ProgressionReason = z.output<typeof progressionReasonSchema>;
