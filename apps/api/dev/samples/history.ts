@@ -9,7 +9,7 @@ import { chosenLoad, createLifter, templateOf, type Build, type Lifter } from '.
 import { OWN_WEEK } from './programs';
 import { train } from './session';
 
-export type HistoryOptions = Partial<Build> & {
+type HistoryOptions = Partial<Build> & {
   athleteId: string;
   /** Exactly how many sets are logged. A year of training has about 2,600. */
   sets: number;

@@ -9,7 +9,7 @@ import { coachClient } from './coached';
 import { generateHistory } from './history';
 import { STRENGTH_BLOCK } from './programs';
 
-export type SampleGym = {
+type SampleGym = {
   coach: TestUser;
   /** The first has a workout planned for today, and the next three need the coach's attention. */
   clients: TestUser[];

@@ -4,7 +4,7 @@ import { imagePath } from '@rackside/domain/exercise';
 import type { Rows, TableName } from '@rackside/domain/sync';
 import sharp from 'sharp';
 
-import { findRowsWhere } from '../../src/modules/sync/rows.repository';
+import { findStoredWhere } from '../../src/modules/sync/rows.repository';
 import { SYNCED_TABLES, TABLE_NAMES } from '../../src/modules/sync/syncedTables';
 import {
   aComment,
@@ -29,7 +29,7 @@ import {
 } from '../support';
 
 /** In every text that the owner wrote, so that a leak of any of it shows. */
-export const SECRET = 'classified';
+const SECRET = 'classified';
 
 /** `coach` and `secondCoach` are both linked to the owner, and only `coach` has written to them. */
 export const PEOPLE = [
@@ -114,7 +114,7 @@ export async function createWorld(server: TestServer): Promise<World> {
 /** Everything of a user's, straight from the database. */
 export async function storedRowsOf({ database }: TestServer, user: TestUser) {
   const tables = TABLE_NAMES.map((table) =>
-    findRowsWhere(database, table, `${SYNCED_TABLES[table].owner} = $1 order by id`, [user.id]),
+    findStoredWhere(database, table, `${SYNCED_TABLES[table].owner} = $1 order by id`, [user.id]),
   );
   return (await Promise.all(tables)).flat();
 }

@@ -3,7 +3,7 @@ import { on, once } from 'node:events';
 import type { RealtimeEvent } from '@rackside/domain/sync';
 import { WebSocket } from 'ws';
 
-export type Change = Extract<RealtimeEvent, { type: 'changed' }>;
+type Change = Extract<RealtimeEvent, { type: 'changed' }>;
 
 export type TestSocket = {
   /** The next change that passes the test, skipping those before it. */

@@ -51,6 +51,11 @@ export type Equipment = (typeof EQUIPMENT)[number];
 export const TRACKINGS = ['weight', 'bodyweight', 'assisted', 'timed'] as const;
 export type Tracking = (typeof TRACKINGS)[number];
 
+/** A custom exercise that has not reached the device yet counts as weight and reps. */
+export function trackingOf(exercise: { tracking: Tracking } | undefined): Tracking {
+  return exercise?.tracking ?? 'weight';
+}
+
 const imagePathField = z.string().regex(/^\/images\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, {
   error: 'An image must be one that was added in Rackside',
 });

@@ -2,6 +2,6 @@ export * from './alternatives';
 export * from './catalog';
 export * from './filters';
 export type { LibraryFilter, Template } from './library.types';
-export { nameKey, nameWords, plainWords, templateByName } from './names';
+export { nameWords, plainWords, templateByName } from './names';
 export * from './search';
 export * from './sections';

@@ -12,7 +12,7 @@ import type { AttentionReason } from './attention';
 export const ADHERENCE_PERIODS = [7, 30, 90] as const;
 export type AdherencePeriod = (typeof ADHERENCE_PERIODS)[number];
 /** Today's workout is due only once it is done. */
-export type Adherence = { done: number; due: number };
+type Adherence = { done: number; due: number };
 
 /** Older sessions no longer wait for a review, so an imported history does not flood the feed. */
 export const REVIEW_WINDOW_DAYS = 14;

@@ -82,7 +82,7 @@ export type ExerciseMatch = {
 };
 
 /** What is new, and so gets added. */
-export type ImportCounts = { workouts: number; sets: number; bodyWeights: number };
+type ImportCounts = { workouts: number; sets: number; bodyWeights: number };
 
 export type ImportReport = ImportCounts & {
   /** `null` for a dry run, and when nothing was new. */

@@ -16,14 +16,14 @@ import { lockActor, requireAccess } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import { findCustomExercises, findExerciseCopies } from '../sync/copies.repository';
 import { openLedger, saveLedger } from '../sync/ledger';
-import { findRow, findRows } from '../sync/rows.repository';
+import { findRow, findStored } from '../sync/rows.repository';
 import { findMissingMaxes, findScheduledCount, insertAssignment } from './assignments.repository';
 
 export type Delivery = AssignResponse & { saved: StoredRow[] };
 
 export async function planOf(tx: Queryable, program: Program): Promise<TrainingPlan> {
   const routineIds = program.days.map(({ routineId }) => routineId);
-  const routines = (await findRows(tx, 'routines', routineIds)).map(({ row }) => row);
+  const routines = (await findStored(tx, 'routines', routineIds)).map(({ row }) => row);
   return { ...program, days: trainingDaysOf(program, routines) };
 }
 

@@ -9,7 +9,8 @@ import { inSlices } from '../../slices';
 import { OWN_HEADERS } from '../imports/reading/dialects';
 import { LOOKS_LIKE_FORMULA, printSoreness, printTraits } from '../imports/reading/ownCells';
 import { findCustomExercises } from '../sync/copies.repository';
-import { findOwned, findSetsOf, SESSIONS_PER_QUERY } from './exports.repository';
+import { findSetLogs } from '../sync/rows.repository';
+import { findOwned, SESSIONS_PER_QUERY } from './exports.repository';
 
 type Line = Partial<Record<keyof typeof OWN_HEADERS, string | number | null>>;
 
@@ -59,7 +60,7 @@ export async function* csvExport(db: Queryable, userId: string): AsyncGenerator<
   yield BYTE_ORDER_MARK + print([OWN_HEADERS]);
 
   for await (const slice of inSlices(sessions, SESSIONS_PER_QUERY)) {
-    const logged = await findSetsOf(db, slice);
+    const logged = await findSetLogs(db, slice);
     const customs = new Map(
       (await findCustomExercises(db, logged)).map(({ row }) => [row.id, row]),
     );

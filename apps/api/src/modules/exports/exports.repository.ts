@@ -1,4 +1,3 @@
-import type { SetLog } from '@rackside/domain/session';
 import type { Rows, TableName } from '@rackside/domain/sync';
 
 import type { Queryable } from '../../db/database';
@@ -11,7 +10,7 @@ export const SESSIONS_PER_QUERY = 100;
 const KEPT_WHOLE: TableName[] = ['users', 'exercises', 'routines'];
 
 /** A user's rows of one table, less those that are gone. */
-export async function findOwned<T extends Exclude<TableName, 'setLogs'>>(
+export function findOwned<T extends Exclude<TableName, 'setLogs'>>(
   db: Queryable,
   table: T,
   ownerId: string,
@@ -19,14 +18,5 @@ export async function findOwned<T extends Exclude<TableName, 'setLogs'>>(
   const { owner, alsoPulledBy } = SYNCED_TABLES[table];
   const isOwned = `(${owner} = $1 or ${alsoPulledBy?.owner ?? owner} = $1)`;
   const isKept = KEPT_WHOLE.includes(table) ? 'true' : 'deleted_at is null';
-  return (await findRowsWhere(db, table, `${isOwned} and ${isKept}`, [ownerId])).map(
-    ({ row }) => row,
-  );
-}
-
-export async function findSetsOf(db: Queryable, sessions: { id: string }[]): Promise<SetLog[]> {
-  const stored = await findRowsWhere(db, 'setLogs', 'session_id = any($1)', [
-    sessions.map(({ id }) => id),
-  ]);
-  return stored.map(({ row }) => row);
+  return findRowsWhere(db, table, `${isOwned} and ${isKept}`, [ownerId]);
 }

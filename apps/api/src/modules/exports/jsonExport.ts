@@ -1,7 +1,8 @@
 import type { Queryable } from '../../db/database';
 import { inSlices } from '../../slices';
+import { findSetLogs } from '../sync/rows.repository';
 import { TABLE_NAMES } from '../sync/syncedTables';
-import { findOwned, findSetsOf, SESSIONS_PER_QUERY } from './exports.repository';
+import { findOwned, SESSIONS_PER_QUERY } from './exports.repository';
 
 /** One object with a list for each synced table, its rows as they travel. */
 export async function* jsonExport(db: Queryable, userId: string): AsyncGenerator<string> {
@@ -15,7 +16,7 @@ export async function* jsonExport(db: Queryable, userId: string): AsyncGenerator
   yield '"setLogs":[';
   let separator = '';
   for await (const slice of inSlices(sessions, SESSIONS_PER_QUERY)) {
-    const sets = await findSetsOf(db, slice);
+    const sets = await findSetLogs(db, slice);
     if (sets.length === 0) continue;
     yield separator + JSON.stringify(sets).slice(1, -1);
     separator = ',';

@@ -57,19 +57,14 @@ export function findFeedSessions(
   return tx.query(PAGES[filter], [id, now, clientIds, ...cursor, limit]);
 }
 
-export async function findSetLogs(tx: Queryable, sessionIds: string[]): Promise<SetLog[]> {
-  const stored = await findRowsWhere(tx, 'setLogs', 'session_id = any($1)', [sessionIds]);
-  return stored.map(({ row }) => row);
-}
-
-export async function findFeedback<T extends 'comments' | 'reviews'>(
+export function findFeedback<T extends 'comments' | 'reviews'>(
   tx: Queryable,
   table: T,
   coachId: string,
   sessionIds: string[],
 ): Promise<Rows[T][]> {
   const isTheirs = 'coach_id = $1 and session_id = any($2) and deleted_at is null';
-  return (await findRowsWhere(tx, table, isTheirs, [coachId, sessionIds])).map(({ row }) => row);
+  return findRowsWhere(tx, table, isTheirs, [coachId, sessionIds]);
 }
 
 /** One exercise in one session of the feed. */

@@ -1,7 +1,7 @@
 import { groupBy, recordsOfSession, type Effort } from '@rackside/domain/analytics';
 import { bodyWeightLookup } from '@rackside/domain/body';
 import type { Comment, Review } from '@rackside/domain/coaching';
-import type { CustomExercise, Tracking } from '@rackside/domain/exercise';
+import { trackingOf, type CustomExercise, type Tracking } from '@rackside/domain/exercise';
 import { templateById } from '@rackside/domain/library';
 import {
   feedCursorAfter,
@@ -17,11 +17,11 @@ import { findActor } from '../access/access.repository';
 import { requireCoach } from '../access/access.service';
 import type { Caller } from '../auth/auth.types';
 import { findCustomExercises } from '../sync/copies.repository';
+import { findSetLogs } from '../sync/rows.repository';
 import {
   findEarlierLifts,
   findFeedback,
   findFeedSessions,
-  findSetLogs,
   type EarlierLifts,
   type FeedSession,
 } from './feed.repository';
@@ -38,10 +38,11 @@ type Details = {
 };
 
 async function findDetails(tx: Queryable, coachId: string, page: FeedSession[]): Promise<Details> {
-  const ids = page.map(({ session }) => session.id);
-  const logs = groupBy(await findSetLogs(tx, ids), (log) => log.sessionId);
+  const sessions = page.map(({ session }) => session);
+  const ids = sessions.map(({ id }) => id);
+  const logs = groupBy(await findSetLogs(tx, sessions), (log) => log.sessionId);
   const sets = [...logs.values()].flatMap(countingSets);
-  const planned = page.flatMap(({ session }) => session.snapshot?.items ?? []);
+  const planned = sessions.flatMap(({ snapshot }) => snapshot?.items ?? []);
   return {
     sets,
     exercises: (await findCustomExercises(tx, [...sets, ...planned])).map(({ row }) => row),
@@ -63,9 +64,8 @@ function entryOf({ session, athleteName, weighIns }: FeedSession, details: Detai
     details.earlier
       .filter((lifts) => isOfSession(lifts) && lifts.exerciseId === exerciseId)
       .flatMap(({ extremes, amended }) => [...extremes, ...countingSets(amended)]);
-  const trackingOf = (exerciseId: string): Tracking =>
-    (templateById(exerciseId) ?? exercises.find(({ id }) => id === exerciseId))?.tracking ??
-    'weight';
+  const trackingById = (exerciseId: string): Tracking =>
+    trackingOf(templateById(exerciseId) ?? exercises.find(({ id }) => id === exerciseId));
 
   return {
     athleteId: session.athleteId,
@@ -74,7 +74,7 @@ function entryOf({ session, athleteName, weighIns }: FeedSession, details: Detai
     sets,
     exercises,
     bodyWeightKg: bodyWeightLookup(weighIns)(session.date),
-    records: recordsOfSession(sets, earlierOf, trackingOf),
+    records: recordsOfSession(sets, earlierOf, trackingById),
     comments: details.comments
       .filter(isOfSession)
       .sort((a, b) => a.createdAt.localeCompare(b.createdAt)),

@@ -3,7 +3,7 @@ import type { StoredRow } from '@rackside/domain/sync';
 import type { PastImport } from '@rackside/domain/transfer';
 
 import type { Queryable } from '../../db/database';
-import { findRowsWhere } from '../sync/rows.repository';
+import { findRowsWhere, findStoredWhere } from '../sync/rows.repository';
 import type { HeldSession, Holdings, Receipt } from './imports.types';
 
 const AS_FIRST_LOGGED = 'replaces_id is null and t.id <> all($2)';
@@ -28,23 +28,22 @@ export async function findHoldings(tx: Queryable, athleteId: string): Promise<Ho
     athleteId,
     sessions,
     undoneSetIds,
-    exercises: exercises.map(({ row }) => row),
-    bodyWeights: bodyWeights.map(({ row }) => row),
+    exercises,
+    bodyWeights,
     receipts: imports.filter(({ undone }) => !undone).map(({ receipt }) => receipt),
   };
 }
 
 /** A session's sets as they were before any correction. */
-export async function findFirstLogged(
+export function findFirstLogged(
   tx: Queryable,
   sessionId: string,
   { undoneSetIds }: Holdings,
 ): Promise<SetLog[]> {
-  const stored = await findRowsWhere(tx, 'setLogs', `session_id = $1 and ${AS_FIRST_LOGGED}`, [
+  return findRowsWhere(tx, 'setLogs', `session_id = $1 and ${AS_FIRST_LOGGED}`, [
     sessionId,
     undoneSetIds,
   ]);
-  return stored.map(({ row }) => row);
 }
 
 export async function saveImport(
@@ -91,5 +90,5 @@ export function findUnusedExercises(
     and not exists (
       select from set_logs join sessions on sessions.id = session_id
       where exercise_id = t.id and sessions.deleted_at is null)`;
-  return findRowsWhere(tx, 'exercises', isUnused, [ids]);
+  return findStoredWhere(tx, 'exercises', isUnused, [ids]);
 }

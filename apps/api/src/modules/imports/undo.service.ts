@@ -6,7 +6,7 @@ import { nextStamp, SERVER_WRITE, type StoredRow } from '@rackside/domain/sync';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { lockCaller } from '../access/access.service';
-import { findRows } from '../sync/rows.repository';
+import { findStored } from '../sync/rows.repository';
 import { findUnusedExercises, markUndone } from './imports.repository';
 import { saveInSlices } from './imports.service';
 
@@ -29,25 +29,19 @@ export async function undoImport(context: Context, athleteId: string, id: string
       return saveInSlices(tx, athleteId, table, tombstones);
     }
 
-    const appended = await findRows(tx, 'setLogs', receipt.appendedSetIds);
+    const appended = await findStored(tx, 'setLogs', receipt.appendedSetIds);
     const undos = appended.map(({ row }) =>
       amendSet(row, { voided: true }, { id: randomUUID(), loggedAt: now.toISOString() }),
     );
     await saveInSlices(tx, athleteId, 'setLogs', undos);
 
-    const weights = await findRows(tx, 'bodyWeights', receipt.bodyWeightIds);
+    const weights = await findStored(tx, 'bodyWeights', receipt.bodyWeightIds);
     await remove(
       'bodyWeights',
       weights.filter(({ writeId }) => writeId === SERVER_WRITE),
     );
-    await remove(
-      'sessions',
-      await findRows(
-        tx,
-        'sessions',
-        receipt.sessions.map(([, sessionId]) => sessionId),
-      ),
-    );
+    const sessionIds = receipt.sessions.map(([, sessionId]) => sessionId);
+    await remove('sessions', await findStored(tx, 'sessions', sessionIds));
     await remove('exercises', await findUnusedExercises(tx, receipt.exerciseIds));
   });
   context.announce([{ ownerId: athleteId }]);

@@ -8,7 +8,7 @@ export type LinkEnds = Pick<CoachLink, 'coachId' | 'athleteId'>;
 type Identified = { id: string };
 
 export async function findUserByShareId(db: Queryable, shareId: string): Promise<User | undefined> {
-  return (await findRowsWhere(db, 'users', 'share_id = $1', [shareId]))[0]?.row;
+  return (await findRowsWhere(db, 'users', 'share_id = $1', [shareId]))[0];
 }
 
 export async function findActiveLink(
@@ -16,7 +16,7 @@ export async function findActiveLink(
   { coachId, athleteId }: LinkEnds,
 ): Promise<CoachLink | undefined> {
   const isActive = `coach_id = $1 and athlete_id = $2 and status = 'active'`;
-  return (await findRowsWhere(db, 'coachLinks', isActive, [coachId, athleteId]))[0]?.row;
+  return (await findRowsWhere(db, 'coachLinks', isActive, [coachId, athleteId]))[0];
 }
 
 /** A pair has one link, which becomes active again if they had parted. */

@@ -22,5 +22,5 @@ export async function claimCode(
 
 export async function findSharedRoutine(db: Queryable, code: string): Promise<Routine | undefined> {
   const hasCode = 'id = (select routine_id from routine_shares where code = $1)';
-  return (await findRowsWhere(db, 'routines', `${hasCode} and deleted_at is null`, [code]))[0]?.row;
+  return (await findRowsWhere(db, 'routines', `${hasCode} and deleted_at is null`, [code]))[0];
 }

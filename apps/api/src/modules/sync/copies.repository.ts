@@ -2,7 +2,7 @@ import { templateById } from '@rackside/domain/library';
 import type { StoredRow } from '@rackside/domain/sync';
 
 import type { Queryable } from '../../db/database';
-import { findRowsWhere } from './rows.repository';
+import { findStoredWhere } from './rows.repository';
 
 /** The custom exercises among those that these items or sets name. */
 export function findCustomExercises(
@@ -10,7 +10,7 @@ export function findCustomExercises(
   named: readonly { exerciseId: string }[],
 ): Promise<StoredRow<'exercises'>[]> {
   const ids = named.map(({ exerciseId }) => exerciseId).filter((id) => !templateById(id));
-  return findRowsWhere(db, 'exercises', 'id = any($1)', [[...new Set(ids)]]);
+  return findStoredWhere(db, 'exercises', 'id = any($1)', [[...new Set(ids)]]);
 }
 
 /** The copies of other people's exercises that these users were given. */
@@ -18,5 +18,7 @@ export function findExerciseCopies(
   db: Queryable,
   ownerIds: readonly string[],
 ): Promise<StoredRow<'exercises'>[]> {
-  return findRowsWhere(db, 'exercises', 'owner_id = any($1) and source_id is not null', [ownerIds]);
+  return findStoredWhere(db, 'exercises', 'owner_id = any($1) and source_id is not null', [
+    ownerIds,
+  ]);
 }

@@ -13,7 +13,7 @@ import {
 
 import type { Queryable } from '../../db/database';
 import { findExerciseCopies } from './copies.repository';
-import { findRows, findRowsWhere } from './rows.repository';
+import { findStored, findStoredWhere } from './rows.repository';
 import { recordOf, sqlName } from './wire.sql';
 import { SYNCED_TABLES } from './syncedTables';
 
@@ -26,7 +26,7 @@ async function findReferenced(tx: Queryable, refs: readonly RowRef[]): Promise<S
   const stored = refs.filter(({ table, id }) => table !== 'exercises' || !templateById(id));
   const found: StoredRow[][] = [];
   for (const table of new Set(stored.map((ref) => ref.table))) {
-    found.push(await findRows(tx, table, idsIn(table, stored)));
+    found.push(await findStored(tx, table, idsIn(table, stored)));
   }
   return found.flat();
 }
@@ -40,7 +40,7 @@ async function findByKeys(tx: Queryable, actor: Actor, upserts: Edit[]): Promise
     const hasSentKey = `(${owner}, ${key.map(sqlName)}) in (
       select owner, ${key.map((field) => `sent."${field}"`)}
       from json_to_recordset($1) as sent (owner uuid, ${recordOf(fields)}))`;
-    found.push(await findRowsWhere(tx, table, hasSentKey, [JSON.stringify(sent)]));
+    found.push(await findStoredWhere(tx, table, hasSentKey, [JSON.stringify(sent)]));
   }
   return found.flat();
 }
@@ -53,13 +53,13 @@ async function findCopies(tx: Queryable, actor: Actor, edits: Edit[]): Promise<S
   const isCopyOfSent = 'source_id = any($1) and owner_id = any($2)';
   const values = [sent.map(({ payload }) => payload.id), [actor.id, ...actor.clientIds]];
   const updated = [
-    ...(await findRowsWhere(tx, 'routines', isCopyOfSent, values)),
-    ...(await findRowsWhere(tx, 'exercises', isCopyOfSent, values)),
+    ...(await findStoredWhere(tx, 'routines', isCopyOfSent, values)),
+    ...(await findStoredWhere(tx, 'exercises', isCopyOfSent, values)),
   ];
   const claimed = sent.map((edit) => claimedOwner(edit, actor));
   const owners = new Set([...claimed, ...updated.map(({ ownerId }) => ownerId)]);
   const exercises = await findExerciseCopies(tx, [...owners]);
-  const maxes = await findRowsWhere(tx, 'trainingMaxes', 'exercise_id = any($1)', [
+  const maxes = await findStoredWhere(tx, 'trainingMaxes', 'exercise_id = any($1)', [
     exercises.map(({ row }) => row.id),
   ]);
   return [...updated, ...exercises, ...maxes];
@@ -67,7 +67,7 @@ async function findCopies(tx: Queryable, actor: Actor, edits: Edit[]): Promise<S
 
 async function findSessionsOf(tx: Queryable, workoutIds: string[]): Promise<StoredRow[]> {
   if (workoutIds.length === 0) return [];
-  return findRowsWhere(tx, 'sessions', 'scheduled_id = any($1)', [workoutIds]);
+  return findStoredWhere(tx, 'sessions', 'scheduled_id = any($1)', [workoutIds]);
 }
 
 /** Every stored row that has a say in what becomes of these edits, whoever owns it. */

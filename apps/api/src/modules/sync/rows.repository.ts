@@ -13,7 +13,7 @@ const SAVE = perTable(saveSql);
 const SELECT = perTable(selectSql);
 
 /** The rows that meet a condition on the table, called `t`. Tombstones are among them. */
-export function findRowsWhere<T extends TableName>(
+export function findStoredWhere<T extends TableName>(
   db: Queryable,
   table: T,
   condition: string,
@@ -22,14 +22,24 @@ export function findRowsWhere<T extends TableName>(
   return db.query(`${SELECT[table]} where ${condition}`, values);
 }
 
-export async function findRows<T extends TableName>(
+export async function findStored<T extends TableName>(
   db: Queryable,
   table: T,
   ids: readonly string[],
 ): Promise<StoredRow<T>[]> {
   if (ids.length === 0) return [];
   const byOtherId = SYNCED_TABLES[table].key ? 'or other_ids && $1' : '';
-  return findRowsWhere(db, table, `id = any($1) ${byOtherId}`, [[...new Set(ids)]]);
+  return findStoredWhere(db, table, `id = any($1) ${byOtherId}`, [[...new Set(ids)]]);
+}
+
+/** The same as `findStoredWhere`, without what only the server keeps of a row. */
+export async function findRowsWhere<T extends TableName>(
+  db: Queryable,
+  table: T,
+  condition: string,
+  values: readonly unknown[],
+): Promise<Rows[T][]> {
+  return (await findStoredWhere(db, table, condition, values)).map(({ row }) => row);
 }
 
 export async function findRow<T extends TableName>(
@@ -37,7 +47,15 @@ export async function findRow<T extends TableName>(
   table: T,
   id: string,
 ): Promise<Rows[T] | undefined> {
-  return (await findRows(db, table, [id]))[0]?.row;
+  return (await findStored(db, table, [id]))[0]?.row;
+}
+
+/** Every version of these sessions' sets. */
+export function findSetLogs(
+  db: Queryable,
+  sessions: readonly { id: string }[],
+): Promise<Rows['setLogs'][]> {
+  return findRowsWhere(db, 'setLogs', 'session_id = any($1)', [sessions.map(({ id }) => id)]);
 }
 
 /** Runs a `saveSql` statement, and gives the owners for whom it left any row unsaved. */

@@ -1,4 +1,5 @@
 import { groupBy, topLift } from '@rackside/domain/analytics';
+import { trackingOf } from '@rackside/domain/exercise';
 import { sessionMinutes, type SessionLog } from '@rackside/domain/session';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -57,7 +58,7 @@ export const SessionCard = memo(function SessionCard({ log }: { log: SessionLog 
         <Column gap="xs">
           {exercises.slice(0, EXERCISES_SHOWN).map(([exerciseId, sets]) => {
             const exercise = byId(exerciseId);
-            const top = topLift(sets, exercise?.tracking ?? 'weight');
+            const top = topLift(sets, trackingOf(exercise));
             return (
               <Row key={exerciseId}>
                 <Text grow numberOfLines={1}>

@@ -1,4 +1,5 @@
 import type { SessionRecord } from '@rackside/domain/analytics';
+import { trackingOf } from '@rackside/domain/exercise';
 import {
   kindOf,
   outcomesOf,
@@ -77,7 +78,7 @@ function ExerciseSets({
             key={set.actual ? set.actual.id : set.planned.id}
             outcome={set}
             number={numbered.indexOf(set) + 1}
-            tracking={exercise?.tracking ?? 'weight'}
+            tracking={trackingOf(exercise)}
             columns={columns}
             isRecord={records.some(({ setId }) => setId === set.actual?.id)}
             onPress={onPressSet && (() => onPressSet(set, exerciseId))}

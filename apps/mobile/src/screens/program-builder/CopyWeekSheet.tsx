@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { trackingOf } from '@rackside/domain/exercise';
 import { printSets } from '@rackside/domain/notation';
 import { workoutsOfWeek, type Outline, type WeekCopy } from '@rackside/domain/program';
 import {
@@ -47,7 +48,7 @@ export function CopyWeekSheet({ outline, week, onCopy, onClose }: Props): ReactE
       week,
       throughWeek,
       step: { ...step, unit },
-      trackingOf: (id) => byId(id)?.tracking ?? 'weight',
+      trackingOf: (id) => trackingOf(byId(id)),
     }));
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { throughWeek: String(laterWeeks.min), load: '0', percent: '0', reps: '0' },

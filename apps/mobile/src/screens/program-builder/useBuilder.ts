@@ -22,7 +22,7 @@ import { newId } from '@/services/ids';
 
 import { useUndoableEdits, type UndoableEdits } from './useUndoableEdits';
 
-export type BuilderSheet = 'rename' | 'pickRoutine' | 'dayMenu' | 'moveTo' | 'copyTo' | 'copyWeek';
+type BuilderSheet = 'rename' | 'pickRoutine' | 'dayMenu' | 'moveTo' | 'copyTo' | 'copyWeek';
 
 export type Builder = Omit<UndoableEdits, 'edit'> & {
   outline: Outline;

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { trackingOf } from '@rackside/domain/exercise';
 import type { Routine } from '@rackside/domain/routine';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -40,7 +41,7 @@ export function RoutineEditor({ stored, destination }: Props): ReactElement {
   const [defaultValues] = useState<RoutineValues>(() => ({
     name: stored?.name ?? '',
     items: (stored?.items ?? []).map((item) =>
-      itemValues(item, byId(item.exerciseId)?.tracking ?? 'weight', unit),
+      itemValues(item, trackingOf(byId(item.exerciseId)), unit),
     ),
   }));
   const form = useForm({ defaultValues, resolver: zodResolver(routineRule(unit)) });

@@ -14,7 +14,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** The row in the hand: where it came from, where it would land, and how far it has moved. */
-export type Dragged = { from: number; to: number; offset: number; height: number };
+type Dragged = { from: number; to: number; offset: number; height: number };
 
 export type DragToSort = {
   dragged: DerivedValue<Dragged | null>;

@@ -16,7 +16,7 @@ export type NamedExercise = {
   lifts: Lift[];
 };
 
-export type LoggedSet = { exercise: NamedExercise; setNo: number; lift: Lift };
+type LoggedSet = { exercise: NamedExercise; setNo: number; lift: Lift };
 
 export type LoggedWorkout = Pick<Session, 'name' | 'date' | 'recovery' | 'soreness'> & {
   line: number;
@@ -27,7 +27,7 @@ export type LoggedWorkout = Pick<Session, 'name' | 'date' | 'recovery' | 'sorene
   setCounts: Map<NamedExercise, number>;
 };
 
-export type WeighIn = { line: number; ms: number; weightKg: number };
+type WeighIn = { line: number; ms: number; weightKg: number };
 
 /** What a file says, whichever app wrote it. */
 export type Logbook = {
