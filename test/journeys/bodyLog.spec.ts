@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { aWeighIn, edit, expect, signIn, test, upsert, type TestUser } from '../support';
-import { card, daysAgo, logWeight, saveSheet } from '../support/progress';
+import { card } from '../support/locators';
+import { daysAgo, logWeight, saveSheet } from '../support/progress';
 
 const entries = (page: Page) => page.getByRole('button', { name: /^[\d.]+ (kg|lb)/ });
 

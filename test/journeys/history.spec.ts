@@ -1,7 +1,8 @@
 import { templateBySlug } from '@rackside/domain/library';
 
 import { aRoutine, aWorkout, expect, link, signIn, test, upsert } from '../support';
-import { card, daysAgo, saveSession, saveSheet } from '../support/progress';
+import { card } from '../support/locators';
+import { daysAgo, saveSession, saveSheet } from '../support/progress';
 
 const SQUAT = templateBySlug('back-squat');
 

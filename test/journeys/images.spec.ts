@@ -14,9 +14,9 @@ import {
   upsert,
   type TestUser,
 } from '../support';
+import { todayInUtc } from '../support/calendar';
 import { addImages, aPhoto, describeExercise, swipeLeft } from '../support/exercises';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from '../support/locators';
 
 async function assignForToday(coach: TestUser, client: TestUser, exerciseId: string) {
   const program = aProgram(coach);
@@ -28,7 +28,7 @@ async function assignForToday(coach: TestUser, client: TestUser, exerciseId: str
   await coach.call('POST', `/programs/${program.id}/assign`, {
     assignmentId: crypto.randomUUID(),
     athleteIds: [client.id],
-    startDate: new Date().toISOString().slice(0, 10),
+    startDate: todayInUtc(),
   });
 }
 

@@ -13,11 +13,12 @@ import {
   test,
   upsert,
 } from '../support';
+import { todayInUtc } from '../support/calendar';
 import { describeExercise, selectOption, swipeLeft } from '../support/exercises';
+import { button } from '../support/locators';
 
 const SQUAT = templateBySlug('back-squat');
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const searchBox = (page: Page) => page.getByRole('searchbox', { name: 'Search exercises' });
 
 /** From top to bottom, which in a recycling list is not the order of the document. */
@@ -139,7 +140,7 @@ test('the picker adds several at once, a new one among them, and keeps the routi
 
 test('the Player’s carousel swipes while offline', async ({ page, context, athlete }) => {
   const routine = aRoutine(athlete, { items: [anItem({ exerciseId: SQUAT.id })] });
-  const workout = aWorkout(routine, { date: new Date().toISOString().slice(0, 10) });
+  const workout = aWorkout(routine, { date: todayInUtc() });
   await athlete.save([upsert('routines', routine), upsert('scheduledWorkouts', workout)]);
   await signIn(page, athlete);
   await expect(button(page, 'Start')).toBeVisible();

@@ -4,19 +4,16 @@ import type { SetTarget } from '@rackside/domain/routine';
 
 import { aWeighIn, expect, link, signIn, test, upsert } from '../support';
 import { chooseFromMenu } from '../support/calendar';
+import { button, field, heading, sheet } from '../support/locators';
 import {
-  button,
   completeSet,
   completeSets,
   doing,
   expectOnServer,
-  field,
   finishAndSave,
-  heading,
   liftedLastWeek,
   planToday,
   restLeft,
-  sheet,
   skipRest,
   startPlaying,
 } from '../support/playing';

@@ -1,19 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { edit, expect, signIn, test } from '../support';
+import { button, field, heading, sheet } from '../support/locators';
 import {
-  button,
   completeSet,
   completeSets,
   doing,
   expectOnServer,
-  field,
   finishAndSave,
-  heading,
   liftedLastWeek,
   planToday,
   restLeft,
-  sheet,
   skipRest,
   startPlaying,
 } from '../support/playing';

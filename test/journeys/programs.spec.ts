@@ -16,10 +16,10 @@ import {
   writeProgram,
 } from '../support';
 import { chooseFromMenu, pickDay, todayInUtc } from '../support/calendar';
-import { button, completeSet, field, sheet, skipRest } from '../support/playing';
+import { button, card, field, sheet } from '../support/locators';
+import { completeSet, skipRest } from '../support/playing';
 import {
   addExercises,
-  card,
   dragOnto,
   expectProgramOnServer,
   programDay,

@@ -14,7 +14,8 @@ import {
   upsert,
   type TestUser,
 } from '../support';
-import { card, daysAgo, saveSession, saveSheet } from '../support/progress';
+import { card } from '../support/locators';
+import { daysAgo, saveSession, saveSheet } from '../support/progress';
 
 async function planOneSet(athlete: TestUser, date: string): Promise<void> {
   const routine = aRoutine(athlete, { items: [anItem({ sets: 1, load: 100, reps: 5 })] });

@@ -16,15 +16,9 @@ import {
   type TestUser,
 } from '../support';
 import { chooseFromMenu } from '../support/calendar';
-import { button, doing, field, sheet } from '../support/playing';
-import {
-  addExercises,
-  card,
-  carry,
-  dragOnto,
-  routinesOnServer,
-  typeSets,
-} from '../support/writing';
+import { button, card, field, sheet } from '../support/locators';
+import { doing } from '../support/playing';
+import { addExercises, carry, dragOnto, routinesOnServer, typeSets } from '../support/writing';
 
 async function openEditor(
   page: Page,

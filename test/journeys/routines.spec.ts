@@ -14,8 +14,8 @@ import {
   writeProgram,
 } from '../support';
 import { chooseFromMenu, pickDay, todayInUtc } from '../support/calendar';
-import { button, field, sheet } from '../support/playing';
-import { addExercises, card, routinesOnServer } from '../support/writing';
+import { button, card, field, sheet } from '../support/locators';
+import { addExercises, routinesOnServer } from '../support/writing';
 
 test('acceptance check 1: a new routine is listed and goes on today’s calendar', async ({
   page,

@@ -1,16 +1,8 @@
 import { templateBySlug } from '@rackside/domain/library';
 
 import { aMax, expect, signIn, test, upsert } from '../support';
-import {
-  button,
-  completeSet,
-  doing,
-  field,
-  heading,
-  liftedLastWeek,
-  skipRest,
-  startPlaying,
-} from '../support/playing';
+import { button, field, heading } from '../support/locators';
+import { completeSet, doing, liftedLastWeek, skipRest, startPlaying } from '../support/playing';
 import { capture } from './capture';
 
 const AT_75_PERCENT = { targets: Array(3).fill({ kind: 'working', reps: 5, percentOfMax: 75 }) };

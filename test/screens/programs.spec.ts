@@ -1,7 +1,7 @@
 import { DESK, expect, openTab, signIn, test } from '../support';
 import { chooseFromMenu } from '../support/calendar';
-import { button, field, sheet } from '../support/playing';
-import { addExercises, card, programDay, typeSets } from '../support/writing';
+import { button, card, field, sheet } from '../support/locators';
+import { addExercises, programDay, typeSets } from '../support/writing';
 import { capture } from './capture';
 
 test('writing and sharing a routine', async ({ page, athlete }) => {

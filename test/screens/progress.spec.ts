@@ -3,7 +3,8 @@ import { templateBySlug } from '@rackside/domain/library';
 
 import { generateHistory } from '../../apps/api/dev/samples';
 import { aWeighIn, expect, signIn, test, upsert } from '../support';
-import { card, daysAgo, saveSession, saveSheet } from '../support/progress';
+import { card } from '../support/locators';
+import { daysAgo, saveSession, saveSheet } from '../support/progress';
 import { capture } from './capture';
 
 const STOPS = {

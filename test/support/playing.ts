@@ -4,21 +4,17 @@ import { countingSets, type SetLog } from '@rackside/domain/session';
 
 import { anItem, aRoutine, aWorkout, upsert, type TestUser } from '../../apps/api/test/support';
 import { todayInUtc } from './calendar';
+import { button, field, sheet } from './locators';
 import { daysAgo, saveSession } from './progress';
 import { signIn } from './steps';
+
+export { button, sheet };
 
 type Item = ReturnType<typeof anItem>;
 
 export const doing = (slug: string, fields?: Partial<Item>): Item =>
   anItem({ exerciseId: templateBySlug(slug).id, ...fields });
 
-export const button = (within: Page | Locator, name: string | RegExp): Locator =>
-  within.getByRole('button', { name, exact: true });
-export const heading = (page: Page, name: string): Locator =>
-  page.getByRole('heading', { name, exact: true });
-export const field = (within: Page | Locator, name: string): Locator =>
-  within.getByRole('textbox', { name });
-export const sheet = (page: Page): Locator => page.getByRole('dialog').last();
 export const restLeft = (page: Page): Locator => page.getByRole('timer', { name: 'Rest left' });
 
 /** Puts a routine of these items on the athlete's calendar for today. */

@@ -1,15 +1,17 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addDays, type Day } from '@rackside/domain/calendar';
 import { templateBySlug } from '@rackside/domain/library';
 import type { PayloadInput } from '@rackside/domain/sync';
 
 import { aSession, aSet, upsert, type TestUser } from '../../apps/api/test/support';
+import { todayInUtc } from './calendar';
+import { button } from './locators';
 
 type Lifted = [slug: string, load: number, reps: number, rest?: Partial<PayloadInput<'setLogs'>>];
 
 /** Counted in UTC, which is the time zone of the journeys' browser. */
 export function daysAgo(days: number): Day {
-  return addDays(new Date().toISOString().slice(0, 10), -days);
+  return addDays(todayInUtc(), -days);
 }
 
 /** Puts a finished session on the server, and gives its id. */
@@ -34,12 +36,8 @@ export async function saveSession(
   return session.id;
 }
 
-export function card(page: Page, name: string): Locator {
-  return page.getByRole('group', { name, exact: true });
-}
-
 export async function saveSheet(page: Page): Promise<void> {
-  const save = page.getByRole('button', { name: 'Save', exact: true });
+  const save = button(page, 'Save');
   await save.click();
   await expect(save).toBeHidden();
 }

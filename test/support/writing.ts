@@ -3,11 +3,7 @@ import { outlineOf, slotsOfWeek, weekNumbers, workoutAt } from '@rackside/domain
 import type { Routine } from '@rackside/domain/routine';
 
 import type { TestUser } from '../../apps/api/test/support';
-import { button, field, sheet } from './playing';
-
-/** An exercise's card in the Routine Editor, or a routine's card in the list. */
-export const card = (page: Page, name: string): Locator =>
-  page.getByRole('group', { name, exact: true });
+import { button, field, sheet } from './locators';
 
 export const programDay = (within: Page | Locator, week: number, day: number): Locator =>
   button(within, new RegExp(`^Week ${week}, day ${day}:`));
