@@ -80,7 +80,7 @@ export function createDevice(options: DeviceOptions): Device {
     const user = await readUser(store);
     const onUnauthorized = (): void => {
       account.sync.stop();
-      leave(account).catch(onFailure);
+      leave(account, clearAllButUnsent).catch(onFailure);
     };
     const api = options.api.signedIn({ token, onUnauthorized });
     const account: Account = {
@@ -114,7 +114,7 @@ export function createDevice(options: DeviceOptions): Device {
   }
 
   /** Signs `account` out, if it is still the one signed in, and then runs `clear` on its store. */
-  function leave(account: Account | null, clear?: (writer: Writer) => Promise<void>) {
+  function leave(account: Account | null, clear: (writer: Writer) => Promise<void>) {
     return inTurn(async () => {
       if (!account || account !== state.getState().account) return;
       await keyValue.exclusively((storage) => storage.remove(SIGNED_IN));
@@ -122,7 +122,6 @@ export function createDevice(options: DeviceOptions): Device {
       state.setState({ status: 'signedOut' });
       keyValue.announce([SIGNED_IN]);
       await tokenStore.clear();
-      if (!clear) return;
       const store = createLocalStore(keyValue, account.userId);
       await store.write(clear).finally(store.close);
     });
