@@ -211,6 +211,16 @@ describe('conflicts', () => {
     expect(stored!.updatedAt < minutesFromNow(1)).toBe(true);
   });
 
+  test('a delete from the future is clamped, and a later edit brings the row back', async () => {
+    const routine = aRoutine(user);
+    await user.save([upsert('routines', routine), remove('routines', routine, minutesFromNow(60))]);
+    const [tombstone] = (await user.pull()).routines;
+    expect(tombstone?.deletedAt).toBe(tombstone?.updatedAt);
+
+    await user.save([edit('routines', routine, { updatedAt: minutesFromNow(1) })]);
+    expect((await user.pull()).routines).toMatchObject([{ deletedAt: null }]);
+  });
+
   test('of two users who send the same new id at once, one gets it', async () => {
     const other = await signUp(server.url);
     for (let round = 0; round < 10; round++) {

@@ -76,6 +76,11 @@ function stampFor(batch: Batch, edit: Edit, sentStamp: string, stored?: MutableR
   return stamp;
 }
 
+function restamped(row: MutableRow['row'], updatedAt: string): MutableRow['row'] {
+  if (!('deletedAt' in row) || !row.deletedAt) return { ...row, updatedAt };
+  return { ...row, updatedAt, deletedAt: clampStamp(row.deletedAt, updatedAt) };
+}
+
 /** Whether this edit, or a later one in its batch, is what the server already holds. */
 function isResent({ edits, clampedStamps }: Batch, edit: Edit, stored: MutableRow): boolean {
   return edits.slice(edits.indexOf(edit)).some((later) => {
@@ -109,7 +114,10 @@ function merge(batch: Batch, edit: Edit, sent: MutableRow): PushResult {
   if (stored && isResent(batch, edit, stored)) return applied(edit);
 
   const updatedAt = stampFor(batch, edit, sent.row.updatedAt, stored);
-  const incoming = { ...sent, row: { ...sent.row, id: (stored ?? sent).row.id, updatedAt } };
+  const incoming = {
+    ...sent,
+    row: { ...restamped(sent.row, updatedAt), id: (stored ?? sent).row.id },
+  };
   const winner = [byKey, byId].find((match) => match && loses(batch, incoming, match));
   if (winner) return stale(edit, winner);
 
