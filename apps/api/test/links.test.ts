@@ -116,6 +116,22 @@ test('after unlinking, a fresh device has all it needs to play the program', asy
   ]);
 });
 
+test('linking again revives the link, and shows the coach what was trained meanwhile', async () => {
+  const linkId = await link(athlete, coach);
+  const { cursor } = await coach.pull({ athleteId: athlete.id });
+  await athlete.call('DELETE', `/links/${linkId}`);
+  const session = aSession(athlete);
+  await athlete.save([upsert('sessions', session)]);
+
+  expect(await athlete.call('POST', '/links', { shareId: coach.user.shareId })).toMatchObject({
+    link: { id: linkId, status: 'active' },
+    alreadyLinked: false,
+  });
+  expect((await coach.pull({ athleteId: athlete.id, since: cursor })).sessions).toMatchObject([
+    session,
+  ]);
+});
+
 describe('when an account is deleted', () => {
   const deleteAccount = (user: TestUser) => user.call('DELETE', '/account', { confirm: 'DELETE' });
 
@@ -142,6 +158,22 @@ describe('when an account is deleted', () => {
     });
     expect(changes.comments.map(({ body }) => body).sort()).toEqual(['', 'Thanks']);
     expect(JSON.stringify(await athlete.pull())).not.toMatch(new RegExp(`${coach.id}|Casey`));
+  });
+
+  test("no one reaches a client's copies by reusing the ids of their sources", async () => {
+    const { program, exercise, lower } = await writeProgram(coach);
+    const successor = await signUp(server.url, { role: 'coach' });
+    await Promise.all([link(athlete, coach), link(athlete, successor)]);
+    await assign(coach, program, anAssignment([athlete]));
+    await deleteAccount(coach);
+
+    const { cursor } = await athlete.pull();
+    const claim = { ownerId: successor.id, name: 'Taken over' };
+    await successor.save([
+      edit('exercises', exercise, claim),
+      edit('routines', lower, { ...claim, programId: null }),
+    ]);
+    expect(await athlete.pull({ since: cursor })).toMatchObject({ exercises: [], routines: [] });
   });
 
   test('a coach learns that the link is gone', async () => {

@@ -44,3 +44,13 @@ export async function eraseMentions(tx: Queryable, userId: string, now: Date): P
   }
   await tx.query('delete from coach_links where coach_id is null and athlete_id is null');
 }
+
+/** A copy follows whichever row has its source's id, and the ids of a deleted account become free. */
+export async function releaseExerciseCopies(tx: Queryable, userId: string): Promise<void> {
+  const copies = await tx.query<{ id: string }>(
+    `update exercises set source_id = null
+     where source_id = any(array(select id from exercises where owner_id = $1)) returning id`,
+    [userId],
+  );
+  await republishRows(tx, 'exercises', copies);
+}

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { LostRace, type Queryable } from '../../db/database';
 import { lockCaller } from '../access/access.service';
-import { eraseMentions, findContacts } from './departure.repository';
+import { eraseMentions, findContacts, releaseExerciseCopies } from './departure.repository';
 
 /**
  * Takes a user out of other people's rows before their account is deleted. A cascade alone would
@@ -18,5 +18,6 @@ export async function detachUser(
   if ((await findContacts(tx, userId)).some(isNew)) throw new LostRace('Someone linked meanwhile');
 
   await eraseMentions(tx, userId, clock());
+  await releaseExerciseCopies(tx, userId);
   return contacts.map((ownerId) => ({ ownerId }));
 }
