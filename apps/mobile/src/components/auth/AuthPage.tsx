@@ -1,25 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Wordmark } from '@/components/brand/Wordmark';
-import { Column, Hero, Text } from '@/components/ui';
-import { spacing, themedStyles } from '@/theme';
+import { Column, Text } from '@/components/ui';
+import { spacing, themedStyles, useIsDesk } from '@/theme';
+
+import { WelcomeCard, WelcomePanel } from './Welcome';
 
 type Props = { title: string; subtitle?: string; children: ReactNode };
 
 export function AuthPage({ title, subtitle, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Hero gap="xs">
-            <Wordmark variant="numeralLarge" />
-            <Text tone="muted">{t('auth.tagline')}</Text>
-          </Hero>
+      <SafeAreaView style={styles.halves}>
+        {isDesk && <WelcomePanel />}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isDesk && styles.centered]}
+        >
+          {!isDesk && <WelcomeCard />}
           <Column gap="xs">
             <Text role="heading" variant="headline">
               {title}
@@ -35,6 +36,8 @@ export function AuthPage({ title, subtitle, children }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  halves: { flex: 1, flexDirection: 'row' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   content: {
     alignSelf: 'center',
     width: '100%',

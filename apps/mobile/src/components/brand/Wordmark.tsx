@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui';
 
-export function Wordmark({ variant }: { variant: 'numeral' | 'numeralLarge' }): ReactElement {
+export function Wordmark({
+  variant,
+}: {
+  variant: 'numeral' | 'numeralLarge' | 'numeralHuge';
+}): ReactElement {
   return (
     <Text variant={variant} allowFontScaling={false}>
       Rack

@@ -26,13 +26,13 @@ export function Identity(): ReactElement {
             <Text variant="title" numberOfLines={2}>
               {user.displayName}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={2}>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
               {user.email}
             </Text>
           </Column>
           <IconButton
             round
-            icon="pencil"
+            icon="create-outline"
             variant="quiet"
             label={t('settings.editName')}
             onPress={() => setEditing(true)}
