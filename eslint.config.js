@@ -31,6 +31,14 @@ const NO_STORAGE_OR_HTTP = {
   message: 'Views reach storage and the server through hooks.',
 };
 
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((use) => ({ ...use, message: 'The phones’ JavaScript engine lacks it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'artifacts/']),
   expo,
@@ -51,6 +59,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
+  },
+  {
+    files: [`${MOBILE}/**`, 'packages/*/src/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   forbid(PRODUCT),
   forbid(['packages/*/src/**'], {

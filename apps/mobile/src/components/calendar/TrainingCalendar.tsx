@@ -1,6 +1,6 @@
 import { addDays, daysOfMonth, mondayOf, monthOf } from '@rackside/domain/calendar';
 import { shownStatus } from '@rackside/domain/schedule';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider, ErrorState } from '@/components/ui';
@@ -14,7 +14,11 @@ import { MonthGrid } from './MonthGrid';
 import { StatusLegend } from './WorkoutStatus';
 
 /** An athlete's month, the selected day's workouts and their programs, for them or their coach. */
-export function TrainingCalendar({ athleteId }: { athleteId: string }): ReactElement {
+export const TrainingCalendar = memo(function TrainingCalendar({
+  athleteId,
+}: {
+  athleteId: string;
+}): ReactElement {
   const today = useToday();
   // Until the user picks, both follow today.
   const [pickedDay, setPickedDay] = useState<string>();
@@ -50,7 +54,7 @@ export function TrainingCalendar({ athleteId }: { athleteId: string }): ReactEle
       <CurrentPrograms athleteId={athleteId} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },

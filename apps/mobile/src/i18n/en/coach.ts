@@ -74,7 +74,6 @@ export const coach = {
     clients: 'Clients',
     selectAll: 'Select all',
     selectNone: 'Select none',
-    chooseClients: 'Choose at least one client',
     dates: 'Dates',
     week: 'Week {{week}}',
     lacksMax: 'No training max: {{exercises}}',

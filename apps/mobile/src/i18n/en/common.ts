@@ -15,7 +15,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
-  seeAll: 'See all',
   loading: 'Loading',
   clearSearch: 'Clear search',
   optionsFor: 'Options for {{name}}',

@@ -1,7 +1,7 @@
 import type { SessionLog } from '@rackside/domain/session';
 
 import { useCalendarEntries, useUpcomingWorkouts, type Entry } from '@/hooks/useCalendar';
-import { useRoutinesOf } from '@/hooks/useRoutinesOf';
+import { useOwnRoutines } from '@/hooks/useRoutines';
 import type { CalendarWorkout } from '@/hooks/useScheduledWorkouts';
 import { useActiveSession } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +22,7 @@ export function useOutlook(): Outlook | undefined {
   const log = useActiveSession(userId).data;
   const entries = useCalendarEntries(userId, { from: today, to: today }).data;
   const upcoming = useUpcomingWorkouts(userId).data;
-  const routines = useRoutinesOf(userId).data;
+  const routines = useOwnRoutines().data;
 
   if (log) return { kind: 'training', log };
   if (log === undefined || !entries || !upcoming || !routines) return undefined;
