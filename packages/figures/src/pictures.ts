@@ -1,7 +1,14 @@
 import { templateBySlug } from '@rackside/domain/library';
 
 import { PALETTE } from './drawing/palette';
-import { type Bounds, boundsOf, line, type Shape, squareAround } from './drawing/shapes';
+import {
+  type Bounds,
+  boundsOf,
+  type Framing,
+  line,
+  type Shape,
+  viewAround,
+} from './drawing/shapes';
 import { toSvg } from './drawing/svg';
 import type { Phase } from './movement.types';
 import { movementOf } from './movements';
@@ -13,16 +20,16 @@ export interface FormFrame {
   svg: string;
 }
 
-const FRAME_MARGIN = 0.03;
-const THUMBNAIL_MARGIN = 0.07;
+const FRAME: Framing = { margin: 0.03, aspect: [0.7, 1.6] };
+const THUMBNAIL: Framing = { margin: 0.07, aspect: [1, 1] };
 
 function floorAcross({ left, right }: Bounds): Shape {
-  const inset = (right - left) * FRAME_MARGIN;
+  const inset = (right - left) * FRAME.margin;
   const ends = [left + inset, right - inset].map((x) => [x, -0.7] as const);
   return line(ends, 1.4, PALETTE.pad);
 }
 
-/** A template's three pictures, which share one square view. Empty for an unknown slug. */
+/** A template's three pictures, in one view that fits them all. Empty for an unknown slug. */
 export function formFrames(slug: string): FormFrame[] {
   const movement = movementOf(slug);
   if (!movement) return [];
@@ -30,7 +37,7 @@ export function formFrames(slug: string): FormFrame[] {
     phase,
     shapes: shapesOf(sceneOf(movement, phase, templateBySlug(slug))),
   }));
-  const view = squareAround(boundsOf(frames.flatMap(({ shapes }) => shapes)), FRAME_MARGIN);
+  const view = viewAround(boundsOf(frames.flatMap(({ shapes }) => shapes)), FRAME);
   return frames.map(({ phase, shapes }) => ({
     phase,
     cue: atPhase(movement.cues, phase),
@@ -45,6 +52,6 @@ export function formThumbnail(slug: string): string | null {
   const { athlete, props } = sceneOf(movement, movement.thumbnail ?? 'end', templateBySlug(slug));
   const subject = shapesOf({ athlete, props: props.filter(({ role }) => role === 'load') });
   const shapes = shapesOf({ athlete, props: props.filter(({ role }) => role !== 'guide') });
-  const view = squareAround(boundsOf(subject), THUMBNAIL_MARGIN);
+  const view = viewAround(boundsOf(subject), THUMBNAIL);
   return toSvg([...shapes, floorAcross(view)], view, slug);
 }

@@ -56,9 +56,19 @@ export function boundsOf(shapes: Shape[]): Bounds {
   return bounds;
 }
 
-/** The square around `bounds`, with `margin` (a share of its side) left clear at each edge. */
-export function squareAround({ left, right, bottom, top }: Bounds, margin: number): Bounds {
-  const half = Math.max(right - left, top - bottom) * (0.5 + margin);
+export interface Framing {
+  /** Left clear at each edge, as a share of the view's width or height. */
+  margin: number;
+  /** The least and greatest width, as a share of the height. */
+  aspect: readonly [narrowest: number, widest: number];
+}
+
+/** The smallest view that has `bounds` at its centre. */
+export function viewAround({ left, right, bottom, top }: Bounds, framing: Framing): Bounds {
+  const [narrowest, widest] = framing.aspect;
+  const [width, height] = [right - left, top - bottom];
+  const across = Math.max(width, height * narrowest) * (0.5 + framing.margin);
+  const up = Math.max(height, width / widest) * (0.5 + framing.margin);
   const [x, y] = [(left + right) / 2, (bottom + top) / 2];
-  return { left: x - half, right: x + half, bottom: y - half, top: y + half };
+  return { left: x - across, right: x + across, bottom: y - up, top: y + up };
 }
