@@ -26,6 +26,8 @@ export const PlotLine = memo(function PlotLine({ series, layout }: Props): React
         data={points.map(({ date, value }, index) => ({
           value: PLOT_INSET + PLOT_HEIGHT - yOf(value),
           spacing: xOf(points[index + 1]?.date ?? date) - xOf(date),
+          // Or the library would lay out an empty text under every point.
+          labelComponent: () => null,
         }))}
         width={width}
         height={PLOT_HEIGHT}

@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon, Row, Text } from '@/components/ui';
 import { useExercises } from '@/hooks/useExercises';
 import { useOverlays } from '@/store/overlays';
+import { useScreenfulFirst } from '@/hooks/useScreenfulFirst';
 import { radius, spacing, themedStyles } from '@/theme';
 
 import { DayCard } from './DayCard';
@@ -19,6 +20,7 @@ import { WeekHeading } from './WeekHeading';
 
 /** The least width of the weeks' headings, of a day that some week trains on, and of a rest day. */
 const WIDTH = { heading: 88, training: 172, rest: 56 };
+const WEEKS_IN_VIEW = 4;
 
 /** Weeks by days. Only the cursor's day is a tab stop, and the arrow keys reach the rest. */
 export function ProgramGrid({ builder }: { builder: Builder }): ReactElement {
@@ -29,6 +31,7 @@ export function ProgramGrid({ builder }: { builder: Builder }): ReactElement {
   const [days] = useState<DayViews>(() => new Map());
   const drag = useDayDrag(builder, days);
   const keys = useGridKeys(builder);
+  const weeks = useScreenfulFirst(weekNumbers(outline.weeks), cursor.week + WEEKS_IN_VIEW);
 
   const cursorKey = dayKey(cursor);
   const isAsking = useOverlays(({ asking }) => asking !== null);
@@ -101,7 +104,7 @@ export function ProgramGrid({ builder }: { builder: Builder }): ReactElement {
         <ScrollView role="rowgroup" scrollEventThrottle={50} onScroll={drag.held && drag.measure}>
           <GestureDetector gesture={drag.gesture} touchAction="manipulation">
             <View collapsable={false} style={styles.weeks}>
-              {weekNumbers(outline.weeks).map((week) => (
+              {weeks.map((week) => (
                 <Row
                   key={week}
                   role="row"
