@@ -10,6 +10,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { App, Context } from './context';
 import { requireToken } from './middlewares/auth';
 import { drainOnClose } from './middlewares/draining';
+import { ignoreEmptyInput } from './middlewares/emptyInput';
 import { answerError, answerNotFound } from './middlewares/errorHandler';
 import { addSecurityHeaders } from './middlewares/securityHeaders';
 import { serveWebApp } from './middlewares/webApp';
@@ -50,6 +51,7 @@ export async function buildApp({
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   drainOnClose(app);
+  ignoreEmptyInput(app);
 
   addSecurityHeaders(app);
   await app.register(cors, {

@@ -14,8 +14,10 @@ const createPlatformServices: () => PlatformServices =
 
 export function createServices(apiUrl: string): Services {
   return {
-    ...createPlatformServices(),
+    apiUrl,
     api: createApiClient(apiUrl),
+    // Before the crash reporter, whose use of NetInfo would start the default probe of Google.
     connectivity: createConnectivity(apiUrl),
+    ...createPlatformServices(),
   };
 }

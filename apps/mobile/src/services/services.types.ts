@@ -10,6 +10,7 @@ import type { Sharing } from './sharing';
 import type { TokenStore } from './tokenStore';
 
 export type Services = {
+  apiUrl: string;
   api: ApiClient;
   connectivity: Connectivity;
   tokenStore: TokenStore;
@@ -25,4 +26,4 @@ export type Services = {
 };
 
 /** The services that a phone and a browser each provide in their own way. */
-export type PlatformServices = Omit<Services, 'api' | 'connectivity'>;
+export type PlatformServices = Omit<Services, 'apiUrl' | 'api' | 'connectivity'>;

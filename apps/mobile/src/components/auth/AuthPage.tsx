@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Column, Text } from '@/components/ui';
+import { Column, FormScroll, Text } from '@/components/ui';
 import { spacing, themedStyles, useIsDesk } from '@/theme';
 
 import { WelcomeCard, WelcomePanel } from './Welcome';
@@ -16,10 +16,7 @@ export function AuthPage({ title, subtitle, children }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView style={styles.halves}>
         {isDesk && <WelcomePanel />}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, isDesk && styles.centered]}
-        >
+        <FormScroll contentContainerStyle={[styles.content, isDesk && styles.centered]}>
           {!isDesk && <WelcomeCard />}
           <Column gap="xs">
             <Text role="heading" variant="headline">
@@ -28,7 +25,7 @@ export function AuthPage({ title, subtitle, children }: Props): ReactElement {
             {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
           </Column>
           {children}
-        </ScrollView>
+        </FormScroll>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

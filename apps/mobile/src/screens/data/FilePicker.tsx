@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
 import { Button, Card, TextField } from '@/components/ui';
-import { readApiUrl } from '@/config/env';
 import { useServices } from '@/hooks/useServices';
 
 import { DropZone } from './DropZone';
@@ -17,7 +16,7 @@ type Props = {
 
 export function FilePicker({ pasted, onPaste, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const { files } = useServices();
+  const { apiUrl, files } = useServices();
   const [isPasting, setPasting] = useState(!files || pasted !== '');
 
   return (
@@ -54,7 +53,7 @@ export function FilePicker({ pasted, onPaste, onPick }: Props): ReactElement {
           variant="secondary"
           icon="open-outline"
           label={t('data.pick.openWeb')}
-          onPress={() => Linking.openURL(`${readApiUrl()}/data`)}
+          onPress={() => Linking.openURL(`${apiUrl}/data`)}
         />
       )}
     </Card>

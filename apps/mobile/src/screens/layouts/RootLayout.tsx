@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
-import { OverlayHost } from '@/components/ui';
+import { BeneathLayers, OverlayHost } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';
 import { useServices } from '@/hooks/useServices';
 import { FONT_ASSETS, useColors } from '@/theme';
@@ -33,7 +33,9 @@ export function RootLayout(): ReactElement | null {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <BeneathLayers>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </BeneathLayers>
       <OverlayHost />
     </ThemeProvider>
   );
