@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { imagePath } from '@rackside/domain/exercise';
 import sharp from 'sharp';
 
+import { upload } from './imports/files';
 import {
   aComment,
   aMax,
@@ -49,6 +50,7 @@ async function tryEveryFeature(user: TestUser): Promise<void> {
     upsert('trainingMaxes', aMax(user)),
   ]);
   await uploadImage(user, path);
+  await upload(user, 'date,weight_kg,fat_percent\n2025-10-06,80,');
   await user.call('POST', `/routines/${routine.id}/share`);
   await user.call('POST', '/auth/code', { email: user.email });
   await user.send('GET', '/links/lookup?shareId=AAAAAAAA');
