@@ -2,7 +2,7 @@ import type { Exercise } from '@rackside/domain/exercise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmDiscard, Sheet } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 
 import { ExerciseFields } from './ExerciseFields';
 import { useExerciseForm } from './useExerciseForm';
@@ -21,15 +21,12 @@ export function NewExerciseSheet({ name, onCreated, onClose }: Props): ReactElem
     });
   }
 
-  async function close(): Promise<void> {
-    if (!form.isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('library.newExercise')}
       footer={<Button label={t('library.editor.save')} busy={form.isBusy} onPress={save} />}
-      onClose={close}
+      hasEdits={form.isDirty}
+      onClose={onClose}
     >
       <ExerciseFields form={form} />
     </Sheet>

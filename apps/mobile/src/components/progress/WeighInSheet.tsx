@@ -8,7 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DayField } from '@/components/calendar';
-import { Banner, Button, confirm, confirmDiscard, FormStepper, Sheet } from '@/components/ui';
+import { Banner, Button, confirm, FormStepper, Sheet } from '@/components/ui';
 import { useBodyWeights } from '@/hooks/useBodyWeights';
 import { useFormat } from '@/hooks/useFormat';
 import { useLatestWeighIn } from '@/hooks/useLatestWeighIn';
@@ -73,10 +73,6 @@ export function WeighInSheet({ entry, onClose }: Props): ReactElement {
     if (isSure) remove.mutate(doomed);
   }
 
-  async function dismiss(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t(entry ? 'progress.bodyLog.edit' : 'progress.bodyLog.add')}
@@ -99,7 +95,8 @@ export function WeighInSheet({ entry, onClose }: Props): ReactElement {
           )}
         </>
       }
-      onClose={dismiss}
+      hasEdits={isDirty}
+      onClose={onClose}
     >
       <FormStepper
         decimal

@@ -10,6 +10,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './Flex';
 import { FormScroll } from './FormScroll';
 import { PromptHost } from './OverlayHost';
+import { confirmDiscard } from './prompts';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -22,12 +23,14 @@ export type SheetProps = {
   footer?: ReactNode;
   /** Turn off for content that scrolls by itself. The sheet then takes its full height. */
   scroll?: boolean;
+  /** Asks before it lets the user dismiss it. */
+  hasEdits?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** Rises from the bottom on a phone and floats in the middle at a desk. */
-export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
+export function Sheet({ visible = true, hasEdits, ...props }: SheetProps): ReactElement | null {
   const id = useId();
   const isDesk = useIsDesk();
 
@@ -38,10 +41,14 @@ export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | 
       useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
   }, [visible, id]);
 
+  async function dismiss(): Promise<void> {
+    if (!hasEdits || (await confirmDiscard())) props.onClose();
+  }
+
   if (!visible) return null;
   return (
-    <Scrim label={props.title} anchor={isDesk ? 'center' : 'flex-end'} onDismiss={props.onClose}>
-      <Panel floating={isDesk} {...props} />
+    <Scrim label={props.title} anchor={isDesk ? 'center' : 'flex-end'} onDismiss={dismiss}>
+      <Panel floating={isDesk} {...props} onClose={dismiss} />
       <PromptHost sheetId={id} />
     </Scrim>
   );

@@ -110,3 +110,17 @@ test.each([
 ])('a form %s', (_, field, distance) => {
   expect(distanceToReveal(field, { top: 100, bottom: 400 })).toBe(distance);
 });
+
+test('a sheet with unsaved edits asks before it closes', async () => {
+  const onClose = jest.fn();
+  show(
+    <Sheet hasEdits title="New name" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+  fireEvent.press(screen.getByLabelText('Close'));
+  expect(onClose).not.toHaveBeenCalled();
+
+  await act(async () => fireEvent.press(screen.getByText('Discard')));
+  expect(onClose).toHaveBeenCalled();
+});

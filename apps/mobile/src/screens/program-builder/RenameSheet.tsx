@@ -13,12 +13,13 @@ type Props = { name: string; onRename: (name: string) => Promise<unknown>; onClo
 
 export function RenameSheet({ name, onRename, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { name }, resolver });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { name }, resolver });
   const submit = handleSubmit((values) => onRename(values.name).then(onClose));
   return (
     <Sheet
       title={t('programs.builder.rename')}
       footer={<Button label={t('common.save')} onPress={submit} />}
+      hasEdits={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

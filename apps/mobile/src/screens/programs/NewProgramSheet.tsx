@@ -34,6 +34,7 @@ export function NewProgramSheet({ onClose }: { onClose: () => void }): ReactElem
       footer={
         <Button label={t('programs.create')} busy={formState.isSubmitting} onPress={submit} />
       }
+      hasEdits={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

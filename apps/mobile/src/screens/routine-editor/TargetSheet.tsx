@@ -20,7 +20,7 @@ type Props = TargetContext & {
 export function TargetSheet({ title, onSave, onClose, ...context }: Props): ReactElement {
   const { t } = useTranslation();
   const { unit } = useFormat();
-  const { control, setValue, handleSubmit } = useForm({
+  const { control, setValue, handleSubmit, formState } = useForm({
     defaultValues: targetValues(context, unit),
     resolver: zodResolver(targetRule(context, unit)),
   });
@@ -35,6 +35,7 @@ export function TargetSheet({ title, onSave, onClose, ...context }: Props): Reac
   return (
     <Sheet
       title={title}
+      hasEdits={formState.isDirty}
       onClose={onClose}
       footer={
         <Row>

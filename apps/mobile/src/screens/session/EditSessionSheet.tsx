@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionFactFields, SessionFeelFields, useSessionForm } from '@/components/history';
-import { Button, confirmDiscard, Sheet } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import { useHistoryEdits } from '@/hooks/useHistoryEdits';
 
 type Props = { log: SessionLog; onClose: () => void };
@@ -21,17 +21,14 @@ export function EditSessionSheet({ log: { session, sets }, onClose }: Props): Re
   });
   const submit = handleSubmit((details) => save.mutate(details));
 
-  async function dismiss(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('progress.session.edit')}
       footer={
         <Button size="lg" label={t('common.save')} busy={save.isPending} onPress={() => submit()} />
       }
-      onClose={dismiss}
+      hasEdits={isDirty}
+      onClose={onClose}
     >
       <SessionFactFields control={control} />
       <SessionFeelFields control={control} sets={sets} />
