@@ -23,6 +23,10 @@ export const settings = {
       message: 'This device is blocking notifications from Rackside. Allow them in its settings.',
       remedy: 'Open system settings',
     },
+    alarms: {
+      message: 'Android may delay the end of a rest unless Rackside is allowed to set alarms.',
+      remedy: 'Open Alarms & reminders',
+    },
   },
   coaching: 'Coaching',
   shareCode: 'Share code',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Toggle } from '@/components/ui';
+import { Banner, Button, Card, Text, Toggle } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
 
@@ -39,6 +39,18 @@ export function NotificationToggle(): ReactElement {
               onPress={remedy}
             />
           )}
+        </>
+      )}
+      {isOn && permission === 'granted' && access?.openAlarmSettings && (
+        <>
+          <Text variant="caption" tone="muted">
+            {t('settings.notifications.alarms.message')}
+          </Text>
+          <Button
+            variant="quiet"
+            label={t('settings.notifications.alarms.remedy')}
+            onPress={access.openAlarmSettings}
+          />
         </>
       )}
     </Card>

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, confirmDiscard, Sheet, type StepperProps } from '@/components/ui';
+import { Button, Sheet, type StepperProps } from '@/components/ui';
 
 type FieldProps = Pick<StepperProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'error'>;
 
@@ -36,15 +36,13 @@ export function SettingSheet<Value>({
   const { isDirty, error } = fieldState;
 
   const save = handleSubmit(({ setting }) => onSave(setting).then(onClose));
-  const leave = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
     <Sheet
       title={title}
       footer={<Button label={t('common.save')} onPress={() => save()} />}
-      onClose={leave}
+      hasEdits={isDirty}
+      onClose={onClose}
     >
       {children({
         value: field.value,
