@@ -39,6 +39,16 @@ export async function confirmedRow<T extends RowTable>(
   return (await readChunk(reader, shelf, chunk)).find((row) => row.id === id) ?? null;
 }
 
+/** Looks in the row's own chunk first, since the id tables grow with history. */
+export async function confirmedVersion<T extends RowTable>(
+  reader: Reader,
+  shelf: Shelf<T>,
+  row: Rows[T],
+): Promise<Rows[T] | null> {
+  const neighbours = await readChunk(reader, shelf, chunkOf(shelf.table, row));
+  return neighbours.find(({ id }) => id === row.id) ?? confirmedRow(reader, shelf, row.id);
+}
+
 async function noteLocation(writer: Writer, shelf: Shelf, id: string, chunk: string) {
   const names = await chunkNames(writer, shelf);
   if (!names.includes(chunk)) writer.put(keyOn(shelf, 'chunks'), [...names, chunk].sort());

@@ -2,7 +2,7 @@ import { daysOfMonth, type DayRange, type Month } from '@rackside/domain/calenda
 import { countingSets, type Session, type SessionLog, type SetLog } from '@rackside/domain/session';
 
 import { oldestFirst } from '../confirmed/exerciseIndex';
-import { confirmedRow } from '../confirmed/rows';
+import { confirmedVersion } from '../confirmed/rows';
 import { isUnfinished, unfinishedIds } from '../confirmed/sessions';
 import { confirmedSets } from '../confirmed/sets';
 import type { Reader } from '../localStore';
@@ -20,8 +20,9 @@ export const sessionsOf = (athleteId: string): { table: 'sessions'; athleteId: s
 });
 
 /** Every row logged in the session, corrections and undos included. */
-export async function loggedRows(reader: Reader, { id, athleteId }: Session): Promise<SetLog[]> {
-  const confirmed = await confirmedRow(reader, sessionsOf(athleteId), id);
+export async function loggedRows(reader: Reader, session: Session): Promise<SetLog[]> {
+  const { id, athleteId } = session;
+  const confirmed = await confirmedVersion(reader, sessionsOf(athleteId), session);
   const unsent = await outboxRows(reader, { table: 'setLogs', athleteId });
   return [
     ...(confirmed ? await confirmedSets(reader, confirmed) : []).filter(
