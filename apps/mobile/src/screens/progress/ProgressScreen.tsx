@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressPanel, WeighInSheet } from '@/components/progress';
@@ -25,15 +25,19 @@ export function ProgressScreen(): ReactElement {
   );
 }
 
-function Overview(): ReactElement {
+function Opening({ athleteId }: { athleteId: string }): ReactElement {
+  const { data: trained } = useTrainedExercises(athleteId);
+  return trained?.length === 0 ? <FirstSteps /> : <WeekHero athleteId={athleteId} />;
+}
+
+const Overview = memo(function Overview(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const { data: trained } = useTrainedExercises(user.id);
   const [isWeighingIn, setWeighingIn] = useState(false);
 
   return (
     <>
-      {trained?.length === 0 ? <FirstSteps /> : <WeekHero athleteId={user.id} />}
+      <Opening athleteId={user.id} />
       <Row gap="md" align="stretch">
         <Button
           grow
@@ -54,4 +58,4 @@ function Overview(): ReactElement {
       {isWeighingIn && <WeighInSheet onClose={() => setWeighingIn(false)} />}
     </>
   );
-}
+});
