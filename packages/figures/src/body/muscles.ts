@@ -16,6 +16,8 @@ const ON_ARM = {
   forearms: ['forearm', '2,0 3.4,5 10,6 19,3.4 22,0 19,-3.4 10,-6 3.4,-5'],
 } as const;
 
+const FACE_OF_ARM = ['upperArm', '11,0 14,3.8 22,4 28,0 22,-4 14,-3.8'] as const;
+
 const SIDE: Patches = {
   ...ON_ARM,
   chest: ['torso', '52,7 47,3 40,2.5 34,7 32.5,13 40,17 50,13'],
@@ -39,6 +41,7 @@ const SIDE: Patches = {
 /** From the front and rear, a patch on the torso is its right half. */
 const FRONT: Patches = {
   ...ON_ARM,
+  biceps: FACE_OF_ARM,
   chest: ['torso', '50,1.4 51,8 48,15 42,17.4 37,13 35.6,6 37.4,1.2 44,0.8'],
   back: ['torso', '26,15 33,14.8 39,17.6 40,22 30,19'],
   lower_back: ['torso', '12,13.6 17,12.6 21,13.4 17,16'],
@@ -50,7 +53,7 @@ const FRONT: Patches = {
     '28.2,1 28,6.5 33,6.6 33.8,1',
   ],
   obliques: ['torso', '12.2,8 20,7.8 33,9 33.6,13.4 26,17 12.6,17'],
-  glutes: ['torso', '10,12.4 4,10 -4,11 -9,15 -4,20 8,19'],
+  glutes: ['pelvis', '11,12 5,9.4 -2,11 -5,16 0,22 9,21'],
   quads: ['thigh', '4,4 9,10 27,9 39,3.4 39,-3 31,-3.6 17,-0.8'],
   hamstrings: ['thigh', '28,-5.4 33,-4.6 40,-4.6 36,-8'],
   adductors: ['thigh', '2,-3 7,0 16,-1.4 31,-5 24,-10 5,-10'],
@@ -59,6 +62,7 @@ const FRONT: Patches = {
 
 const REAR: Patches = {
   ...ON_ARM,
+  triceps: FACE_OF_ARM,
   chest: ['torso', '39,19.4 43,18.6 46,20 43,23'],
   back: ['torso', '17,6.4 20,9.6 25,14.6 36,21 45,21 41.5,14 38.5,8.4 30,2.6 24,4.6'],
   lower_back: ['torso', '12,0.9 12.2,5.4 17,5.2 23,3.6 28.6,1.2 20,0.7'],

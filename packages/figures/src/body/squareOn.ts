@@ -1,5 +1,6 @@
 import {
   axes,
+  clamp,
   cos,
   distance,
   heading,
@@ -33,29 +34,42 @@ function symmetric(half: string, place: Placement): Part {
   return { outline: [...right, ...right.slice(1, -1).map(otherHalf).reverse()], place };
 }
 
-function drawLeg(leg: Leg, isPlanted: boolean, highlights: Highlights): Shape[] {
+function onBothHalves(found: ReturnType<Highlights>, place: Placement): Shape[] {
+  return [...patches(found, place), ...patches(found, (point) => place(otherHalf(point)))];
+}
+
+function drawLeg(leg: Leg, { pose, trunk }: Skeleton, highlights: Highlights): Shape[] {
   const { hip, knee, ankle, tilt, side } = leg;
   const thigh = part(SQUARE_ON.thigh, bone(hip, knee, BONES.thigh, side));
   const shin = part(SQUARE_ON.shin, bone(knee, ankle, BONES.shin, side));
-  const foot = isPlanted
-    ? part(SQUARE_ON.plantedFoot, axes(ankle, 180 + tilt, side))
-    : part(SQUARE_ON.hangingFoot, axes(ankle, heading(knee, ankle), side));
+  const foot =
+    'to' in pose.leg
+      ? part(SQUARE_ON.plantedFoot, axes(ankle, 180 + tilt, side))
+      : part(SQUARE_ON.hangingFoot, axes(ankle, heading(knee, ankle), side));
   const kneeIsNearer = distance(hip, knee) < BONES.thigh / 2;
   return [
     keyline(thigh, 12),
-    ...clothed(thigh, SHORTS.hem, patches(highlights('thigh'), thigh.place)),
+    ...clothed(thigh, kneeIsNearer ? BONES.thigh : SHORTS.hem, [
+      ...patches(highlights('thigh'), thigh.place),
+      ...onBothHalves(highlights('pelvis'), trunk),
+    ]),
     ...(kneeIsNearer ? [keyline(shin, -2)] : []),
     filled(foot),
     ...painted(shin, patches(highlights('shin'), shin.place)),
   ];
 }
 
-function drawTorso({ trunk }: Skeleton, highlights: Highlights): Shape[] {
-  const torso = symmetric(HALVES.torso, trunk);
-  const paint = [
-    ...patches(highlights('torso'), trunk),
-    ...patches(highlights('torso'), (point) => trunk(otherHalf(point))),
-  ];
+/** A shrug lifts the torso's upper corners, and leaves the neck and ribs where they are. */
+function shrugged({ pose: { shrug = 0 }, trunk }: Skeleton): Placement {
+  return ([up, across]) => {
+    const share = clamp((up - 30) / 20, 0, 1) * clamp((Math.abs(across) - 2) / 14, 0, 1);
+    return trunk([up + shrug * share, across]);
+  };
+}
+
+function drawTorso(body: Skeleton, highlights: Highlights): Shape[] {
+  const torso = symmetric(HALVES.torso, shrugged(body));
+  const paint = onBothHalves([...highlights('torso'), ...highlights('pelvis')], torso.place);
   return [keyline(torso, 8), ...clothed(torso, SHORTS.waist, paint)];
 }
 
@@ -77,8 +91,7 @@ export function drawSquareOn(
   highlights: Highlights,
   view: 'front' | 'rear',
 ): BodyLayers {
-  const isPlanted = 'to' in body.pose.leg;
-  const legs = [body.farLeg, body.leg].flatMap((leg) => drawLeg(leg, isPlanted, highlights));
+  const legs = [body.farLeg, body.leg].flatMap((leg) => drawLeg(leg, body, highlights));
   const arms = [body.farArm, body.arm].flatMap((arm) => drawArm(arm, highlights));
   const upperBody = [...drawTorso(body, highlights), ...drawHead(body, view)];
   const trunk = view === 'front' ? [...upperBody, ...legs] : [...legs, ...upperBody];

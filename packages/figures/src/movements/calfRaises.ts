@@ -15,7 +15,7 @@ const stepAt = (x: number) => box(x - 4, x + 22, STEP_HEIGHT);
 
 const calfMachine = (): Prop[] => [
   weightStack(78, 176, atShoulderPad),
-  lever([64, 166], atShoulderPad),
+  lever([64, 168], atShoulderPad),
   stepAt(8),
   shoulderPads,
 ];

@@ -8,7 +8,7 @@ import { gantry, lever, leverArc, leverPlate, weightStack } from '../props/machi
 import { along, each, onBall, rigid, SEATED, SPLIT_STANCE } from './stances';
 
 function pushUp(lean: number): Pose {
-  const hands: Point = [-2, 3];
+  const hands: Point = [-10, 3];
   return {
     ...rigid(onBall([-130, 0], 70), lean),
     head: -6,
@@ -71,7 +71,7 @@ export const CHEST_PRESSES: Family = {
     props: cableColumn([-62, 132], 'stirrup'),
   }),
   'push-up': () => ({
-    poses: each([71.4, 79, 86.5], pushUp),
+    poses: each([71.4, 78.5, 85.5], pushUp),
     cues: [
       'One line from head to heels.',
       'Elbows back at 45 degrees.',

@@ -19,7 +19,7 @@ import {
 
 const handsByEars = (stance: Stance): Pose => ({
   ...stance,
-  arm: { to: trunkOf(stance)([70, -2]), flare: 35 },
+  arm: { to: trunkOf(stance)([69, -6]), depth: 10, flare: 50 },
 });
 const handsByFace = (stance: Stance): Pose => ({
   ...stance,
@@ -45,7 +45,7 @@ const crunchYoke: Prop = ({ trunk, arm }, [start]) => {
 /** From the front, leaning back behind the knees, with both hands `across` from the middle. */
 function russianTwist(across: number): Pose {
   const hands = (x: number): ArmPose => ({
-    to: [across + x, 44 - Math.abs(across) / 2],
+    to: [across + x, 48 - Math.abs(across) * 0.7],
     depth: 14,
     flare: 130,
   });
@@ -53,7 +53,7 @@ function russianTwist(across: number): Pose {
     hip: [0, 10],
     curl: across / 2,
     pitch: 22,
-    leg: { to: [7, 8], depth: 76 },
+    leg: { to: [8.2, 8], depth: 72, flare: 94 },
     arm: hands(3),
     farArm: hands(-3),
   };

@@ -18,7 +18,7 @@ import {
 } from './stances';
 
 const preacherCurl = (stance: Stance) =>
-  withArms(stance, aimed(130, 120), aimed(130, 62), aimed(130, -2));
+  withArms(stance, aimed(130, 120), aimed(130, 70), aimed(130, 20));
 
 const ELBOW_ON_THIGH: Stance = {
   hip: [0, 55],
@@ -44,7 +44,7 @@ export const CURLS: Family = {
     poses: withArms(
       STANDING_SQUARE,
       aimed(174, 183),
-      aimed(172, 200, 1, 0.3),
+      aimed(172, 190, 1, 0.22),
       aimed(172, -6, 1, 0.8),
     ),
     cues: [
@@ -141,7 +141,7 @@ export const CURLS: Family = {
     thumbnail: 'middle',
   }),
   'machine-curl': () => ({
-    poses: withArms({ ...SEATED, lean: -8 }, aimed(150, 132), aimed(150, 72), aimed(150, 8)),
+    poses: withArms({ ...SEATED, lean: -8 }, aimed(138, 122), aimed(138, 68), aimed(138, 12)),
     cues: [
       'Sit tall, elbows at the pivot.',
       'Curl without lifting your elbows.',

@@ -19,13 +19,13 @@ function sumo(hipHeight: number, pitch: number, barHeight: number): Pose {
     hip: [0, hipHeight],
     pitch,
     leg: { to: [43, 8], depth: pitch / 2, flare: 40 },
-    arm: { to: [17, barHeight], flare: 90 },
+    arm: { to: [15, barHeight], flare: 90 },
   };
 }
 
 export const DEADLIFTS: Family = {
   deadlift: () => ({
-    poses: [lifting(ON_FLOOR, 5, 62), lifting([0, 54], 4, 47), lockout()],
+    poses: [lifting(ON_FLOOR, 6, 67), lifting([0, 54], 4, 47), lockout()],
     cues: [
       'Bar over mid-foot, back flat.',
       'Push the floor away, bar close.',

@@ -2,8 +2,8 @@ import type { LegPose, Pose } from '../body/pose.types';
 import type { Point } from '../drawing/geometry';
 import type { Family } from '../movement.types';
 import { backrest, bench, dipBars, seat } from '../props/benches';
-import { atKnee, handle, onThigh, scenery } from '../props/hardware';
-import { kneePad, lever, leverArc, rollerAt, weightStack } from '../props/machines';
+import { atKnee, handle, scenery } from '../props/hardware';
+import { kneePad, lever, leverArc, thighPad, weightStack } from '../props/machines';
 import { aimed, along, SEATED, shoulderAt } from './stances';
 
 const KNEELING = aimed(178, 270);
@@ -78,14 +78,7 @@ export const DIPS: Family = {
         'Press down, elbows in.',
         'Arms straight, shoulders down.',
       ],
-      props: [
-        weightStack(-62, 140),
-        lever(pivot),
-        seat,
-        backrest(58),
-        rollerAt(onThigh(13)),
-        handle,
-      ],
+      props: [weightStack(-62, 140), lever(pivot), seat, backrest(58), thighPad(70), handle],
       thumbnail: 'start',
     };
   },

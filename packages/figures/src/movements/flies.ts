@@ -19,10 +19,12 @@ const HEAD_FIRST: Stance = {
   leg: { to: [-33, 42], depth: 44, flare: 128 },
 };
 
+/** The mat runs away from the viewer, to give the far feet a floor. */
 const benchHeadFirst: Prop = () => ({
+  behind: [polygon(parsePoints('-74,0 74,0 52,50 -52,50'), PALETTE.shadow)],
   under: [
     ...post([0, 24]),
-    polygon(parsePoints('-19,24 19,24 14,78 -14,78'), PALETTE.frame),
+    polygon(parsePoints('-19,24 19,24 14,78 -14,78'), PALETTE.pad),
     pad('-17,24 17,24'),
   ],
 });
@@ -84,8 +86,8 @@ export const FLIES: Family = {
     poses: withArms(
       STANDING_SQUARE,
       aimed(142, 150),
-      aimed(140, 195, 0.7, 0.4),
-      aimed(170, -62, 0.35, 0.55),
+      aimed(128, 140, 0.7, 0.45),
+      aimed(150, -52, 0.3, 0.7),
     ),
     cues: [
       'Pulleys low, palms forward.',

@@ -3,13 +3,14 @@ import type { Family, Three } from '../movement.types';
 import { bench } from '../props/benches';
 import { cableColumn } from '../props/cables';
 import { dumbbells, lightBarbell } from '../props/freeWeights';
+import { trace } from '../props/guides';
 import { support } from '../props/hardware';
-import { aimed, each, HANGING_ARM, onBall, type Stance, STANDING } from './stances';
+import { aimed, each, HANGING_ARM, onBall, type Stance, STANDING, standingCurl } from './stances';
 
 const FOREARMS_ON_THIGHS: Stance = {
   hip: [0, 54],
-  lean: 36,
-  curl: 14,
+  lean: 32,
+  curl: 10,
   head: -16,
   leg: { to: [40, 8] },
 };
@@ -17,7 +18,7 @@ const FOREARMS_ON_THIGHS: Stance = {
 const flexing = (stance: Stance, arm: ArmPose, wrists: Three<number>): Three<Pose> =>
   each(wrists, (wrist) => ({ ...stance, arm: { ...arm, wrist } }));
 
-const onThighs = (wrists: Three<number>) => flexing(FOREARMS_ON_THIGHS, aimed(205, 94), wrists);
+const onThighs = (wrists: Three<number>) => flexing(FOREARMS_ON_THIGHS, aimed(188, 98), wrists);
 
 const stride = (height: number, leg: LegPose, farLeg: LegPose): Pose => ({
   hip: [0, height],
@@ -59,6 +60,16 @@ export const FOREARMS: Family = {
       'Curl your wrists towards you.',
     ],
     props: cableColumn([58, 14], 'bar'),
+  }),
+  'reverse-curl': () => ({
+    poses: standingCurl(),
+    cues: [
+      'Overhand grip, arms long.',
+      'Knuckles up, wrists straight.',
+      'Curl with your elbows still.',
+    ],
+    props: [lightBarbell, trace()],
+    thumbnail: 'middle',
   }),
   'farmers-carry': () => ({
     poses: [

@@ -88,7 +88,7 @@ export const HIP_EXTENSIONS: Family = {
     ],
   }),
   'cable-kickback': () => ({
-    poses: each([aimed(158, 196), aimed(196, 220), aimed(230, 234)], kickback),
+    poses: each([{ ...aimed(152, 192), tilt: 4 }, aimed(200, 224), aimed(230, 234)], kickback),
     cues: [
       'Lean forward and hold the frame.',
       'Drive your heel back.',

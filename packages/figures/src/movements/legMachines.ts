@@ -42,7 +42,7 @@ function standingCurl(shin: number): Pose {
     hip: [-6, 93.9],
     lean: 22,
     head: -12,
-    leg: aimed(174, shin),
+    leg: { aim: [174, shin], tilt: shin - 190 },
     farLeg: PLANTED,
     arm: { to: [50, 118] },
   };
@@ -63,7 +63,8 @@ function kneesApart(spread: number): Pose {
   return {
     hip: [0, 58],
     leg: { to: [spread, 12], depth: 46 - spread / 2, flare: 104 - spread * 2 },
-    arm: { to: [27, 50], depth: 10, flare: 120 },
+    arm: { to: [29, 52], depth: 10, flare: 120 },
+    armsBeyond: true,
   };
 }
 
@@ -110,7 +111,7 @@ export const LEG_MACHINES: Family = {
     ],
   }),
   'standing-leg-curl': () => ({
-    poses: each([206, 250, 298], standingCurl),
+    poses: each([194, 246, 298], standingCurl),
     cues: [
       'Thigh on the pad, roller at the ankle.',
       'Keep your hips still.',
@@ -150,7 +151,7 @@ export const LEG_MACHINES: Family = {
   }),
   'hip-adduction': () => ({
     view: 'front',
-    poses: each([42, 27, 13], kneesApart),
+    poses: each([42, 29, 16], kneesApart),
     cues: ['Pads inside your knees.', 'Squeeze your legs in.', 'Pause with the pads together.'],
     props: [weightStack(0, 156, atKnee), backrest(80), seat, kneePads(-9)],
     thumbnail: 'start',

@@ -58,6 +58,7 @@ const legPressFrame = (): Prop[] => [
   scenery(farBeam('-44,2.5 116,2.5'), beam('10,4 122,116'), ...post([110, 104])),
   support(pad('-6,27 14,34')),
   backrest(82),
+  handle,
 ];
 
 function hackSquat(travel: number): Pose {

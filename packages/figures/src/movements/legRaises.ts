@@ -18,7 +18,7 @@ function lyingRaise(legs: number): Pose {
     ...ON_FLOOR,
     roll: -4,
     leg: aimed(legs, legs + 2),
-    arm: { to: [4, 3], palm: 90, flare: 80 },
+    arm: { to: [4, 3.4], palm: 90, flare: 90 },
   };
 }
 

@@ -35,7 +35,7 @@ function bulgarian(hip: Point, lean: number): Pose {
     lean,
     head: -lean / 2,
     leg: FRONT_FOOT,
-    farLeg: { to: [-42, 51], tilt: 152 },
+    farLeg: { to: [-42, 47.5], tilt: 158 },
   });
 }
 

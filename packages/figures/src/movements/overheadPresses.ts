@@ -43,7 +43,7 @@ export const OVERHEAD_PRESSES: Family = {
   'overhead-press': () => ({
     poses: [
       ON_SHOULDERS,
-      { ...ON_SHOULDERS, head: -8, arm: { to: [2, 180], depth: 10, flare: 45 } },
+      { ...ON_SHOULDERS, head: -8, arm: { to: [2, 180], depth: 10, flare: 62 } },
       LOCKED_OUT,
     ],
     cues: [
@@ -71,7 +71,7 @@ export const OVERHEAD_PRESSES: Family = {
     poses: withArms(
       { ...SEATED, lean: -8 },
       { to: [7, 108], depth: 10, flare: -8 },
-      { to: [7, 141], depth: 10, flare: 45 },
+      { to: [7, 141], depth: 10, flare: 62 },
       { to: [-4, 169.5], depth: 10 },
     ),
     cues: ['Bar at your upper chest.', 'Press close past your face.', 'Lock out, back on the pad.'],
@@ -115,7 +115,7 @@ export const OVERHEAD_PRESSES: Family = {
     view: 'front',
     poses: withArms(
       { ...STANDING_SQUARE, farArm: aimed(-166, -172) },
-      aimed(172, -18, 0.95),
+      aimed(168, -8, 0.95),
       aimed(80, -2, 0.75, 1),
       aimed(4, -2),
     ),
@@ -124,7 +124,7 @@ export const OVERHEAD_PRESSES: Family = {
       'Press with a vertical forearm.',
       'Lock out without leaning.',
     ],
-    props: [kettlebell(142)],
+    props: [kettlebell(132)],
     thumbnail: 'middle',
   }),
   'machine-shoulder-press': () => {

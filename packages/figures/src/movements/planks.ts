@@ -39,7 +39,7 @@ export const PLANKS: Family = {
       plank(81.5, onBall(TOES, 70)),
     ],
     cues: [
-      'Elbows under your shoulders.',
+      'Lie with elbows under shoulders.',
       'Brace and lift your hips.',
       'Hold one line from head to heels.',
     ],

@@ -63,7 +63,7 @@ export const PULLDOWNS: Family = {
     poses: pulldown(
       [
         [12, 171.5],
-        [11, 138],
+        [16, 130],
         [6, 104],
       ],
       15,
@@ -84,7 +84,7 @@ export const PULLDOWNS: Family = {
         [9, 98],
       ],
       10,
-      { ...SEATED, farArm: { to: [30, 76] } },
+      { ...SEATED, farArm: { to: [32, 75] } },
     ),
     cues: ['Reach up with one arm.', 'Pull without twisting.', 'Elbow down to your side.'],
     props: pulldownStation('stirrup'),

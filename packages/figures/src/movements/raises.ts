@@ -95,8 +95,8 @@ export const RAISES: Family = {
     poses: withArms(
       { ...SPLIT_STANCE, lean: -4 },
       aimed(80, 78),
-      aimed(105, 58, 0.35, 0.9),
-      aimed(-92, 32, 0.5, 0.85),
+      aimed(95, 68, 0.25, 0.9),
+      aimed(-88, 52, 0.55, 0.8),
     ),
     cues: [
       'Rope at head height, arms long.',

@@ -200,13 +200,13 @@ export const ROWS: Family = {
     };
   },
   'iso-lateral-high-row': () => {
-    const { pivot, path } = leverArc([54, 151], [24, 92], -70);
+    const { pivot, path } = leverArc([60, 140], [22, 94], -78);
     return {
       poses: supportedRow(path),
       cues: ['Reach up for the handles.', 'Pull down and back.', 'Elbows finish at your sides.'],
       props: [
         gantry(-44, pivot),
-        leverPlate(pivot, -0.35),
+        leverPlate(pivot, -0.3),
         lever(pivot),
         seat,
         chestPad(24, 44),
@@ -231,11 +231,11 @@ export const ROWS: Family = {
     };
   },
   'inverted-row': () => {
-    const bar: Point = [-116, 96];
+    const bar: Point = [-103, 90];
     return {
-      poses: each([-79, -69, -59], (lean) => ({
+      poses: each([-79, -70, -61], (lean) => ({
         ...rigid({ to: [0, 9], tilt: -55 }, lean),
-        arm: { to: bar, flare: 35 },
+        arm: { to: bar, depth: 10, flare: 35 },
       })),
       cues: ['Hang with your body straight.', 'Pull, keeping your hips up.', 'Chest to the bar.'],
       props: [scenery(...post(add(bar, [0, 24]))), handle],

@@ -41,7 +41,7 @@ const smithSquat = (height: number, lean: number): Pose => ({
 
 function gobletSquat(height: number, lean: number): Pose {
   const stance = squatting(height, lean, [48, 5]);
-  return { ...stance, arm: { to: trunkOf(stance)([48, 22]) } };
+  return { ...stance, arm: { to: trunkOf(stance)([53, 20]) } };
 }
 
 function machineSquat(pads: Point, lean: number): Pose {
@@ -74,7 +74,7 @@ export const SQUATS: Family = {
   'box-squat': () => ({
     poses: [backSquat(93.7, 10), backSquat(74, 38), backSquat(47, 46)],
     cues: ['Wide stance, box behind you.', 'Sit back under control.', 'Stay braced on the box.'],
-    props: [box(-68, -26, 36), barbell, midFoot],
+    props: [box(-64, -22, 38), barbell, midFoot],
   }),
   'goblet-squat': () => ({
     poses: [gobletSquat(93.9, 0), gobletSquat(70, 20), gobletSquat(38, 26)],
@@ -104,7 +104,7 @@ export const SQUATS: Family = {
     props: [barbell, smithRails],
   }),
   'machine-squat': () => {
-    const { pivot, path } = leverArc([-8, 154.6], [-8, 100], 92);
+    const { pivot, path } = leverArc([-8, 151.6], [-8, 97], 92);
     return {
       poses: [machineSquat(path[0], 4), machineSquat(path[1], 18), machineSquat(path[2], 28)],
       cues: ['Shoulders under the pads.', 'Knees follow your toes.', 'Thighs at least parallel.'],

@@ -34,7 +34,12 @@ const pushdown = (stance: Stance) =>
   withArms(stance, aimed(180, 62), aimed(180, 116), aimed(176, 168));
 const skullCrusher = () => withArms(ON_BENCH, aimed(-10, -12), aimed(-16, -72), aimed(-24, -116));
 const overhead = () =>
-  withArms({ ...STANDING, head: 10, shrug: 2 }, aimed(2, -2), aimed(6, -62), aimed(8, -122));
+  withArms(
+    { ...STANDING, head: 16, shrug: 2, roll: -3 },
+    aimed(-2, -3),
+    aimed(-2, -66),
+    aimed(-2, -126),
+  );
 
 export const TRICEPS_EXTENSIONS: Family = {
   'triceps-pushdown': () => ({
@@ -86,10 +91,10 @@ export const TRICEPS_EXTENSIONS: Family = {
   }),
   'cable-triceps-extension': () => ({
     poses: withArms(
-      { ...SPLIT_STANCE, lean: 28, head: 6, shrug: 2 },
-      aimed(32, -88),
-      aimed(36, -20),
-      aimed(42, 40),
+      { ...SPLIT_STANCE, lean: 32, head: 14, shrug: 2, roll: -3 },
+      aimed(28, -92),
+      aimed(30, -26),
+      aimed(33, 33),
     ),
     cues: [
       'Split stance, rope behind your head.',

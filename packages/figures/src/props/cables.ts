@@ -79,7 +79,8 @@ export function latBar(pulley: Point): Prop {
 export function band(anchor: Contact): Prop {
   return (body) => {
     const ends = [anchor(body), body.arm.grip] as const;
-    return { held: [line([...ends], 3.8 - distance(...ends) / 80, PALETTE.band)] };
+    const strap = [line([...ends], 3.8 - distance(...ends) / 100, PALETTE.band)];
+    return body.view === 'front' ? { inFront: strap } : { held: strap };
   };
 }
 

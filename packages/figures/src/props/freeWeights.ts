@@ -34,14 +34,11 @@ function loadedBar(radius: number): Prop {
 export const barbell: Prop = (body, rep) => loadedBar(PLATE_RADIUS)(body, rep);
 export const lightBarbell: Prop = (body, rep) => loadedBar(16)(body, rep);
 
-/** From the side it is turned a little, so that its bends show. */
 export const ezBar: Prop = ({ view, arm: { grip } }) => {
   if (view !== 'side') {
     return { role: 'load', held: barAcross('5,-2 13,3 27,-3 34,0 60,0', [14, 11], grip[1]) };
   }
-  const place = axes(grip, 76);
-  const shaft = parsePoints('-17,0 -11,0 -7,-2.4 -1,1.4 5,-1.4 10,2.4 14,0 20,0').map(place);
-  return { role: 'load', behind: plate(place([20, 0]), 13), held: [rod(shaft)] };
+  return { role: 'load', behind: plate(grip, 14), inFront: barEnd(grip) };
 };
 
 export const trapBar: Prop = ({ arm: { grip } }) => {

@@ -16,6 +16,7 @@ import { flatBackOf, PAD_OFFSET, post } from './benches';
 import {
   armsInView,
   atGrip,
+  barEnd,
   beam,
   type Contact,
   farBeam,
@@ -108,11 +109,16 @@ export const footplate: Prop = ({ leg }) => ({
 });
 
 /** Where a yoke rests on the trunk. */
-export const SHOULDER_PAD: Point = [61, -3];
+export const SHOULDER_PAD: Point = [58, -3];
 export const atShoulderPad: Contact = (body) => flatBackOf(body)(SHOULDER_PAD);
 
+/** A yoke over the shoulders, with a handle that reaches to the hand. */
 export const shoulderPads: Prop = (body) => ({
-  inFront: [line([flatBackOf(body)([61, -11]), flatBackOf(body)([60, 4])], 7, PALETTE.steel)],
+  held: [rod([atShoulderPad(body), body.arm.grip])],
+  inFront: [
+    pad(parsePoints('55,-13 58.5,-5 57.5,4').map(flatBackOf(body))),
+    ...barEnd(body.arm.grip),
+  ],
 });
 
 /** A back pad that travels with the athlete. */
