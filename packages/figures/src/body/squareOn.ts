@@ -70,7 +70,8 @@ function shrugged({ pose: { shrug = 0 }, trunk }: Skeleton): Placement {
 function drawTorso(body: Skeleton, highlights: Highlights): Shape[] {
   const torso = symmetric(HALVES.torso, shrugged(body));
   const paint = onBothHalves([...highlights('torso'), ...highlights('pelvis')], torso.place);
-  return [keyline(torso, 8), ...clothed(torso, SHORTS.waist, paint)];
+  const edge = body.pose.armsBeyond ? [] : [keyline(torso, 8)];
+  return [...edge, ...clothed(torso, SHORTS.waist, paint)];
 }
 
 function drawHead({ pose, trunk }: Skeleton, view: 'front' | 'rear'): Shape[] {

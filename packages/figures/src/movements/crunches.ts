@@ -1,10 +1,12 @@
 import type { ArmPose, Pose } from '../body/pose.types';
 import { trunkOf } from '../body/skeleton';
+import { heading, step } from '../drawing/geometry';
+import { PALETTE } from '../drawing/palette';
+import { disc } from '../drawing/shapes';
 import type { Family, Prop } from '../movement.types';
 import { backrest, declineBench, seat } from '../props/benches';
 import { cableColumn } from '../props/cables';
 import { dumbbell } from '../props/freeWeights';
-import { trace } from '../props/guides';
 import { beam, handle, onShin, pad, rod, scenery, wheel } from '../props/hardware';
 import { rollerAt, weightStack } from '../props/machines';
 import {
@@ -42,22 +44,17 @@ const crunchYoke: Prop = ({ trunk, arm }, [start]) => {
   };
 };
 
-/** From the front, leaning back behind the knees, with both hands `across` from the middle. */
-function russianTwist(across: number): Pose {
-  const hands = (x: number): ArmPose => ({
-    to: [across + x, 48 - Math.abs(across) * 0.7],
-    depth: 14,
-    flare: 130,
-  });
-  return {
-    hip: [0, 10],
-    curl: across / 2,
-    pitch: 22,
-    leg: { to: [8.2, 8], depth: 72, flare: 94 },
-    arm: hands(3),
-    farArm: hands(-3),
-  };
+/** The near shoulder rolls back or forward as the trunk turns. */
+function russianTwist(roll: number, arm: ArmPose): Pose {
+  return { hip: [0, 11.5], lean: -36, head: 26, roll, leg: { to: [64, 10], tilt: -28 }, arm };
 }
+
+/** Shows which side the hands are on, by passing beyond the athlete at the end. */
+const medicineBall: Prop = (body, [, , end]) => {
+  const centre = step(body.arm.grip, heading(body.arm.wrist, body.arm.grip), 3);
+  const ball = [disc(centre, 12, PALETTE.ground), disc(centre, 11, PALETTE.band)];
+  return body === end ? { role: 'load', under: ball } : { role: 'load', held: ball };
+};
 
 function sideBend(curl: number): Pose {
   const stance = { ...STANDING_SQUARE, curl };
@@ -136,14 +133,18 @@ export const CRUNCHES: Family = {
     ],
   }),
   'russian-twist': () => ({
-    view: 'front',
-    poses: each([-30, 0, 30], russianTwist),
+    poses: [
+      russianTwist(-7, { to: [-16, 16], depth: 26, flare: 30 }),
+      russianTwist(0, { to: [16, 58], depth: 12, flare: 30 }),
+      russianTwist(7, { to: [-1, 33], depth: 42, flare: 120 }),
+    ],
     cues: [
       'Lean back, hands beside one hip.',
-      'Turn from your ribs.',
+      'Turn your ribs. A ball is optional.',
       'Hands beside the other hip.',
     ],
-    props: [trace()],
+    props: [medicineBall],
+    thumbnail: 'start',
   }),
   'dumbbell-side-bend': () => ({
     view: 'front',

@@ -11,7 +11,6 @@ import {
   onInclineFaceDown,
   SEATED,
   type Stance,
-  STANDING,
   standingCurl,
   STANDING_SQUARE,
   withArms,

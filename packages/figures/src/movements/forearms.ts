@@ -8,7 +8,7 @@ import { support } from '../props/hardware';
 import { aimed, each, HANGING_ARM, onBall, type Stance, STANDING, standingCurl } from './stances';
 
 const FOREARMS_ON_THIGHS: Stance = {
-  hip: [0, 54],
+  hip: [0, 53],
   lean: 32,
   curl: 10,
   head: -16,

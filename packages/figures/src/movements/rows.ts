@@ -200,7 +200,7 @@ export const ROWS: Family = {
     };
   },
   'iso-lateral-high-row': () => {
-    const { pivot, path } = leverArc([60, 140], [22, 94], -78);
+    const { pivot, path } = leverArc([58, 147], [22, 94], -78);
     return {
       poses: supportedRow(path),
       cues: ['Reach up for the handles.', 'Pull down and back.', 'Elbows finish at your sides.'],
@@ -231,9 +231,9 @@ export const ROWS: Family = {
     };
   },
   'inverted-row': () => {
-    const bar: Point = [-103, 90];
+    const bar: Point = [-108, 94];
     return {
-      poses: each([-79, -70, -61], (lean) => ({
+      poses: each([-79, -69, -60], (lean) => ({
         ...rigid({ to: [0, 9], tilt: -55 }, lean),
         arm: { to: bar, depth: 10, flare: 35 },
       })),

@@ -20,7 +20,6 @@ import {
   anchored,
   BAR_ON_BACK,
   BAR_ON_SHOULDERS,
-  each,
   frontRack,
   PLANTED,
   squatting,
