@@ -88,5 +88,6 @@ export const HANGS: Family = {
       'Curl your pelvis up at the top.',
     ],
     props: [pullUpBar, trace(atAnkle)],
+    thumbnail: 'middle',
   }),
 };

@@ -27,11 +27,13 @@ export const LEG_RAISES: Family = {
     poses: each([aimed(178, 182), aimed(122, 186), aimed(68, 172)], inChair),
     cues: ['Forearms down, back on the pad.', 'Draw your knees up.', 'Curl your hips at the top.'],
     props: [captainsChair],
+    thumbnail: 'middle',
   }),
   'captains-chair-leg-raise': () => ({
     poses: each([aimed(178, 180), aimed(132, 135), aimed(86, 89)], inChair),
     cues: ['Legs hanging straight.', 'Raise them without swinging.', 'Reach hip height or above.'],
     props: [captainsChair, trace(atAnkle)],
+    thumbnail: 'middle',
   }),
   'lying-leg-raise': () => ({
     poses: each([88, 46, 2], lyingRaise),

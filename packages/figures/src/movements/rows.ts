@@ -68,6 +68,7 @@ export const ROWS: Family = {
       'Bar to your lower ribs.',
     ],
     props: [barbell],
+    thumbnail: 'start',
   }),
   'pendlay-row': () => ({
     poses: along(
@@ -93,6 +94,7 @@ export const ROWS: Family = {
         'Pull the handle to your chest.',
       ],
       props: [landmine([pivot[0], 5])],
+      thumbnail: 'start',
     };
   },
   'dumbbell-row': () => ({
@@ -110,6 +112,7 @@ export const ROWS: Family = {
       'Dumbbell towards your hip.',
     ],
     props: [scenery(...bench(-60, 56)), dumbbell('level')],
+    thumbnail: 'start',
   }),
   'bent-over-dumbbell-row': () => ({
     poses: along(
@@ -122,6 +125,7 @@ export const ROWS: Family = {
     ),
     cues: ['Hinge over, dumbbells hanging.', 'Drive your elbows back.', 'Finish beside your hips.'],
     props: [dumbbells('level')],
+    thumbnail: 'start',
   }),
   'chest-supported-row': () => ({
     poses: along(
@@ -138,6 +142,7 @@ export const ROWS: Family = {
       'Squeeze your shoulder blades.',
     ],
     props: [chestPad(-6, 48), dumbbells('level')],
+    thumbnail: 'start',
   }),
   'seated-cable-row': () => ({
     poses: [
@@ -151,6 +156,7 @@ export const ROWS: Family = {
       'Handle to your stomach.',
     ],
     props: rowStation('stirrup'),
+    thumbnail: 'start',
   }),
   'wide-grip-cable-row': () => ({
     poses: [
@@ -164,6 +170,7 @@ export const ROWS: Family = {
       'Bar to your lower chest.',
     ],
     props: rowStation('longBar'),
+    thumbnail: 'start',
   }),
   'machine-row': () => {
     const { pivot, path } = leverArc([72, 94], [24, 86], 78);
@@ -182,6 +189,7 @@ export const ROWS: Family = {
         chestPad(24, 46),
         handle,
       ],
+      thumbnail: 'start',
     };
   },
   'iso-lateral-row': () => {
@@ -197,6 +205,7 @@ export const ROWS: Family = {
         chestPad(24, 46),
         handle,
       ],
+      thumbnail: 'start',
     };
   },
   'iso-lateral-high-row': () => {
@@ -228,12 +237,13 @@ export const ROWS: Family = {
         chestPad(24, 46),
         handle,
       ],
+      thumbnail: 'start',
     };
   },
   'inverted-row': () => {
-    const bar: Point = [-108, 94];
+    const bar: Point = [-108, 92.5];
     return {
-      poses: each([-79, -69, -60], (lean) => ({
+      poses: each([-79, -69.5, -60.5], (lean) => ({
         ...rigid({ to: [0, 9], tilt: -55 }, lean),
         arm: { to: bar, depth: 10, flare: 35 },
       })),
