@@ -2,7 +2,7 @@ import type { Exercise } from '@rackside/domain/exercise';
 import { templateById } from '@rackside/domain/library';
 import type { FeedEntry } from '@rackside/domain/review';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CommentThread } from '@/components/coaching';
@@ -23,8 +23,11 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
   const feedback = useFeedback({ athleteId, coachId: useUser().id, sessionId: session.id }, entry);
   const [isOpen, setOpen] = useState(false);
   const name = session.name || t('common.workout');
-  const exerciseOf = (id: string): Exercise | undefined =>
-    exercises.find((exercise) => exercise.id === id) ?? templateById(id);
+  const exerciseOf = useCallback(
+    (id: string): Exercise | undefined =>
+      exercises.find((exercise) => exercise.id === id) ?? templateById(id),
+    [exercises],
+  );
 
   return (
     <ListCard role="article" aria-label={`${athleteName}, ${name}`} style={styles.card}>

@@ -1,12 +1,20 @@
-import { FEED_FILTERS, type FeedFilter } from '@rackside/domain/review';
+import { FEED_FILTERS, type FeedEntry, type FeedFilter } from '@rackside/domain/review';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState, Loaded, Screen, Segmented } from '@/components/ui';
 import { useCoachLinks } from '@/hooks/useCoachLinks';
 import { useFeed } from '@/hooks/useRoster';
+import { useScreenfulFirst } from '@/hooks/useScreenfulFirst';
 
 import { FeedCard } from './FeedCard';
+
+const CARDS_IN_VIEW = 2;
+
+function Feed({ entries }: { entries: FeedEntry[] }): ReactElement[] {
+  const shown = useScreenfulFirst(entries, CARDS_IN_VIEW);
+  return shown.map((entry) => <FeedCard key={entry.session.id} entry={entry} />);
+}
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +44,7 @@ export function ReviewScreen(): ReactElement {
               message={t('coach.review.caughtUpDetail')}
             />
           ) : (
-            loaded.map((entry) => <FeedCard key={entry.session.id} entry={entry} />)
+            <Feed entries={loaded} />
           )
         }
       </Loaded>

@@ -2,7 +2,7 @@ import { sessionVolume } from '@rackside/domain/analytics';
 import { ATTENTION, type FeedEntry } from '@rackside/domain/review';
 import { outcomesOf } from '@rackside/domain/session';
 import { RANGES } from '@rackside/domain/validation';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SetDigest } from '@/components/coaching';
@@ -12,7 +12,10 @@ import { useFormat } from '@/hooks/useFormat';
 
 type Props = { entry: FeedEntry; exerciseOf: Exercises['byId'] };
 
-export function SessionGlance({ entry, exerciseOf }: Props): ReactElement {
+export const SessionGlance = memo(function SessionGlance({
+  entry,
+  exerciseOf,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const {
@@ -53,4 +56,4 @@ export function SessionGlance({ entry, exerciseOf }: Props): ReactElement {
       )}
     </>
   );
-}
+});
