@@ -41,11 +41,11 @@ export function useGivenRoutines(): UseQueryResult<GivenRoutines[]> {
     athleteId: userId,
     key: ['givenRoutines'],
     subjects: ['routines', 'scheduledWorkouts'],
-    read: async (reader) =>
-      groupGivenRoutines(
-        await allRows(reader, { table: 'routines', athleteId: userId }),
-        await wholeCalendar(reader, userId),
-      ),
+    async read(reader) {
+      const routines = await allRows(reader, { table: 'routines', athleteId: userId });
+      const given = routines.filter(({ assignmentId, assignedBy }) => assignmentId ?? assignedBy);
+      return given.length > 0 ? groupGivenRoutines(given, await wholeCalendar(reader, userId)) : [];
+    },
   });
 }
 
