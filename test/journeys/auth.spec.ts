@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { runStatement } from '../../apps/api/dev/postgres';
 import { expect, openTab, signIn, submitSignIn, test } from '../support';
-import { askForCode, button, enterCode, field, signOut } from '../support/account';
+import { askForCode, button, enterCode, signOut } from '../support/account';
+import { field } from '../support/locators';
 
 const NEW_PASSWORD = 'a brand new password';
 

@@ -12,8 +12,9 @@ import {
   upsert,
   type TestUser,
 } from '../support';
-import { button, field, rename, spoilPushes } from '../support/account';
+import { button, rename, spoilPushes } from '../support/account';
 import { answerDialog } from '../support/calendar';
+import { field } from '../support/locators';
 
 const storedName = async (user: TestUser) => (await user.pull()).users[0]?.displayName;
 const everythingOnDevice = async (page: Page) =>

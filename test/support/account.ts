@@ -2,9 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { PushItem } from '@rackside/domain/sync';
 
 import { answerDialog } from './calendar';
+import { field } from './locators';
 
 export const button = (page: Page, name: string): Locator => page.getByRole('button', { name });
-export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
 
 export async function rename(page: Page, name: string): Promise<void> {
   await button(page, 'Edit name').click();

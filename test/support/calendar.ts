@@ -9,7 +9,7 @@ export const todayInUtc = (): Day => new Date().toISOString().slice(0, 10);
 export const weekdayName = (day: Day): string => inBritish(day, { weekday: 'long' });
 
 /** Pages a month grid to a day's month, and gives that day's cell. */
-export async function dayCell(within: Page | Locator, day: Day): Promise<Locator> {
+async function dayCell(within: Page | Locator, day: Day): Promise<Locator> {
   const grid = within.getByRole('radiogroup', { name: /^\w+ \d{4}$/ });
   const wanted = inBritish(day, { month: 'long', year: 'numeric' });
   for (let shown; (shown = await grid.getAttribute('aria-label')) !== wanted;) {

@@ -8,8 +8,6 @@ import { button, field, sheet } from './locators';
 import { daysAgo, saveSession } from './progress';
 import { signIn } from './steps';
 
-export { button, sheet };
-
 type Item = ReturnType<typeof anItem>;
 
 export const doing = (slug: string, fields?: Partial<Item>): Item =>

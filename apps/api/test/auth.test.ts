@@ -1,6 +1,6 @@
-import { connectAs, senderFor, signUp, startServer, type Send, type TestServer } from './support';
+import { DAY_MS } from '@rackside/domain/calendar';
 
-const DAY_MS = 86_400_000;
+import { connectAs, senderFor, signUp, startServer, type Send, type TestServer } from './support';
 
 let server: TestServer;
 let send: Send;

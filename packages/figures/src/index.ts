@@ -1,2 +1,1 @@
-export type { Phase } from './movement.types';
-export { type FormFrame, formFrames, formThumbnail } from './pictures';
+export { formFrames, formThumbnail } from './pictures';

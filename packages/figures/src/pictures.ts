@@ -14,7 +14,7 @@ import type { Phase } from './movement.types';
 import { movementOf } from './movements';
 import { atPhase, PHASES, sceneOf, shapesOf } from './scene';
 
-export interface FormFrame {
+interface FormFrame {
   phase: Phase;
   cue: string;
   svg: string;

@@ -14,7 +14,7 @@ import { clientOver, Gym, routineDraft } from '../../test';
 import { DataProvider } from './DataProvider';
 import { useDevice } from './useAccount';
 import { useAuth } from './useAuth';
-import { useRoutinesOf } from './useRoutinesOf';
+import { useOwnRoutines } from './useRoutines';
 import { ServicesContext } from './useServices';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -26,8 +26,8 @@ jest.useFakeTimers();
 let device: Device;
 let services: Services;
 
-function Routines({ userId }: { userId: string }) {
-  const names = useRoutinesOf(userId).data?.map(({ name }) => name);
+function Routines() {
+  const names = useOwnRoutines().data?.map(({ name }) => name);
   return <Text>{`${names ?? 'loading'}; ${useSyncStatus().unsentCount} unsent`}</Text>;
 }
 
@@ -35,7 +35,7 @@ function Screens({ showsList }: { showsList: boolean }) {
   const { userId } = useAuth();
   const current = useDevice();
   useEffect(() => void (device = current), [current]);
-  return userId && showsList ? <Routines userId={userId} /> : null;
+  return userId && showsList ? <Routines /> : null;
 }
 
 const app = (showsList = true) => (

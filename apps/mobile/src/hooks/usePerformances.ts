@@ -15,7 +15,7 @@ import { ALL_TIME } from '@/data/repositories/rows';
 
 import { useStoredQuery } from './useStoredQuery';
 
-export type { BestLift, TrackRecord, TrainedExercise };
+export type { BestLift };
 
 /** Oldest first, a session in progress included. */
 export function usePerformances(

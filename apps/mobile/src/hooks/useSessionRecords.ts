@@ -1,4 +1,5 @@
 import { recordsOfSession, type SessionRecord } from '@rackside/domain/analytics';
+import { trackingOf } from '@rackside/domain/exercise';
 import type { SessionLog } from '@rackside/domain/session';
 import { useMemo } from 'react';
 
@@ -16,7 +17,7 @@ export function useSessionRecords({ session, sets }: SessionLog): SessionRecord[
     return recordsOfSession(
       sets,
       (exerciseId) => earlier[exerciseId]?.bests ?? [],
-      (exerciseId) => byId(exerciseId)?.tracking ?? 'weight',
+      (exerciseId) => trackingOf(byId(exerciseId)),
     );
   }, [sets, earlier, byId, isLoading]);
 }

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { readOutbox, type OutboxItem } from '@/data/outbox/outbox';
-import { queueOf, type Queue, type Rejection } from '@/data/outbox/queue';
+import { queueOf, type Queue } from '@/data/outbox/queue';
 import { OUTBOX_TOPIC } from '@/data/topics';
 import type { SyncEngine } from '@/sync/syncEngine';
 
 import { useAccount } from './useAccount';
 import { useFirstPull } from './useFirstPull';
 
-export type { OutboxItem, Rejection };
+export type { OutboxItem };
 
 export type SyncStatus = Queue &
   Pick<SyncEngine, 'retry' | 'discard' | 'refresh'> & {

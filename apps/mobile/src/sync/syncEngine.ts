@@ -19,7 +19,7 @@ const LIVE_POLL_MS = 60_000;
 
 type PullOutcome = 'pulled' | 'forbidden' | 'failed';
 
-export type SyncState = {
+type SyncState = {
   /** `null` until the device has said. */
   online: boolean | null;
   /** How the latest pull of each athlete ended. */

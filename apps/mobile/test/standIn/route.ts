@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { ApiError } from '@/services/api';
 
-export type Request = {
+type Request = {
   body: unknown;
   query: unknown;
   /** The path's `:id`. */

@@ -7,7 +7,7 @@ import { setVolume, type ExerciseTraits, type LoadContext } from './load';
 export const HEATMAP_DAYS = [7, 30, 90] as const;
 export type HeatmapDays = (typeof HEATMAP_DAYS)[number];
 
-export const HEAT_BUCKETS = 5;
+const HEAT_BUCKETS = 5;
 const SECONDARY_SHARE = 0.5;
 
 export type MuscleHeat = {

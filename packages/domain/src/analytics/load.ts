@@ -1,5 +1,5 @@
 import type { BodyWeightOn } from '../body';
-import type { Exercise, Tracking } from '../exercise';
+import { trackingOf, type Exercise, type Tracking } from '../exercise';
 import type { Lift, SessionLog, SetLog } from '../session';
 
 export type ExerciseTraits = Pick<Exercise, 'tracking' | 'primaryMuscle' | 'secondaryMuscles'>;
@@ -36,7 +36,7 @@ export function setVolume(
   bodyWeight: number | null,
   exerciseOf: LoadContext['exerciseOf'],
 ): number {
-  const tracking = exerciseOf(set.exerciseId)?.tracking ?? 'weight';
+  const tracking = trackingOf(exerciseOf(set.exerciseId));
   return set.reps * effectiveLoad(set.load, tracking, bodyWeight);
 }
 

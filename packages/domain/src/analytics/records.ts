@@ -17,7 +17,7 @@ export type LiftRecord = Pick<Lift, 'reps' | 'load' | 'durationSec'> & {
 export type SessionRecord = LiftRecord & { exerciseId: string; setId: string };
 
 /** The records that each kind of exercise keeps, the most notable first. */
-export const RECORD_KINDS: Record<Tracking, readonly RecordKind[]> = {
+const RECORD_KINDS: Record<Tracking, readonly RecordKind[]> = {
   weight: ['heaviest', 'oneRepMax', 'repMax'],
   bodyweight: ['heaviest', 'repMax'],
   assisted: ['heaviest', 'repMax'],
@@ -27,7 +27,7 @@ export const RECORD_KINDS: Record<Tracking, readonly RecordKind[]> = {
 // Smaller than any plate, and larger than the noise of converting pounds.
 const TOLERANCE = 0.005;
 
-export function recordValue(kind: RecordKind, { load, reps, durationSec }: Effort): number {
+function recordValue(kind: RecordKind, { load, reps, durationSec }: Effort): number {
   if (kind === 'oneRepMax') return estimatedOneRepMax(load, reps);
   return kind === 'longest' ? (durationSec ?? 0) : load;
 }

@@ -5,7 +5,7 @@ export type Month = string;
 /** Both ends are included. */
 export type DayRange = { from: Day; to: Day };
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Arithmetic runs in UTC, where every day is equally long.
 const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10);

@@ -13,16 +13,8 @@ export type CoachLink = {
   deletedAt: string | null;
 };
 
-export const NOTICE_KINDS = [
-  'assigned',
-  'added',
-  'moved',
-  'removed',
-  'edited',
-  'training_max',
-  'commented',
-] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+export type NoticeKind =
+  'assigned' | 'added' | 'moved' | 'removed' | 'edited' | 'training_max' | 'commented';
 
 /** What a coach changed, written by the server. The athlete dismisses one by deleting it. */
 export type Notice = {

@@ -9,7 +9,7 @@ import {
   weekField,
 } from '../validation';
 
-export const WORKOUT_STATUSES = ['done', 'in_progress', 'planned', 'skipped'] as const;
+const WORKOUT_STATUSES = ['done', 'in_progress', 'planned', 'skipped'] as const;
 export type WorkoutStatus = (typeof WORKOUT_STATUSES)[number];
 
 export const scheduledWorkoutSchema = z.object({

@@ -52,17 +52,11 @@ export const importQuerySchema = z.object({
   unit: z
     .string()
     .toLowerCase()
-    .transform((unit) => unit.replace(/s$/, '') || undefined)
-    .pipe(unitField.optional())
+    .transform((unit) => unit.replace(/s$/, ''))
+    .pipe(unitField)
     .optional(),
-  timeZone: z
-    .string()
-    .transform((zone) => zone || 'UTC')
-    .refine(isTimeZone, { error: 'That time zone is not known' })
-    .default('UTC'),
-  dryRun: z
-    .stringbool({ falsy: ['false', '0', ''], error: 'dryRun is true or false' })
-    .default(false),
+  timeZone: z.string().refine(isTimeZone, { error: 'That time zone is not known' }).default('UTC'),
+  dryRun: z.stringbool({ falsy: ['false', '0'], error: 'dryRun is true or false' }).default(false),
   /** Used only where the file's own dates do not settle it. */
   dateOrder: z.enum(DATE_ORDERS, { error: 'The date order is dmy or mdy' }).optional(),
   /** The user's own choices: `position:exerciseId`, by position in the report's `exercises`. */

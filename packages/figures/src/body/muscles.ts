@@ -4,7 +4,7 @@ import { PALETTE } from '../drawing/palette';
 import type { View } from './pose.types';
 
 /** `pelvis` lies across the hip, and shows on both the trunk and the thigh. */
-export type Segment = 'torso' | 'pelvis' | 'thigh' | 'shin' | 'upperArm' | 'forearm';
+type Segment = 'torso' | 'pelvis' | 'thigh' | 'shin' | 'upperArm' | 'forearm';
 
 /** The segment that a muscle lies on, then its outlines, which that segment clips. */
 type Patches = Record<Muscle, readonly [Segment, ...string[]]>;

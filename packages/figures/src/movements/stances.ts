@@ -8,7 +8,7 @@ export type Stance = Omit<Pose, 'arm'>;
 
 /** Just short of locked, so that a straight limb still reaches its target. */
 export const STRAIGHT_ARM = ARM_LENGTH - 0.05;
-export const STRAIGHT_LEG = LEG_LENGTH - 0.1;
+const STRAIGHT_LEG = LEG_LENGTH - 0.1;
 
 /** A flat foot whose middle is at x = 0. */
 export const PLANTED = { to: [-6.5, 8] } as const satisfies LegPose;

@@ -13,7 +13,6 @@ export type Contact = (body: Skeleton) => Point;
 export const atGrip: Contact = ({ arm }) => arm.grip;
 export const atFarGrip: Contact = ({ farArm }) => farArm.grip;
 export const atElbow: Contact = ({ arm }) => arm.elbow;
-export const atHip: Contact = ({ pose }) => pose.hip;
 export const atKnee: Contact = ({ leg }) => leg.knee;
 export const atAnkle: Contact = ({ leg }) => leg.ankle;
 

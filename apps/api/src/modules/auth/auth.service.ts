@@ -1,21 +1,21 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { DEFAULT_GEAR, DEFAULT_REST_SEC, type User } from '@rackside/domain/account';
 import type { AuthResponse, SignInRequest, SignUpRequest } from '@rackside/domain/auth';
+import { DAY_MS } from '@rackside/domain/calendar';
 
 import type { Context } from '../../context';
 import { isRefusal } from '../../db/database';
 import { HttpError } from '../../errors';
+import { hashOf } from '../../hash';
 import { newShareId } from '../../ids';
 import { findRow } from '../sync/rows.repository';
 import * as repository from './auth.repository';
 import type { Caller } from './auth.types';
 
-const DAY_MS = 86_400_000;
 const TOKEN_LIFE_MS = 90 * DAY_MS;
 const TOKEN_BYTES = 32;
 
-const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 const expiryFrom = (now: Date): string => new Date(now.getTime() + TOKEN_LIFE_MS).toISOString();
 
 const wrongLogin = (): HttpError => new HttpError(400, 'The e-mail address or password is wrong');

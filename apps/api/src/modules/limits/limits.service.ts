@@ -1,16 +1,13 @@
-import { hash } from 'node:crypto';
-
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
 import { HttpError } from '../../errors';
+import { hashOf } from '../../hash';
 import { MINUTE_MS, minutesAfter } from '../../time';
 import { addAttempt, deleteTallies, findTallies } from './limits.repository';
 import { RATE_LIMITS, type AttemptKind } from './rateLimits';
 
 /** `account` is a user's id, or the e-mail address that was typed, whether or not it has one. */
 export type Attempt = { kind: AttemptKind; account: string; ip: string };
-
-const hashOf = (subject: string): string => hash('sha256', subject, 'base64url');
 
 function tooManyAttempts(waitMs: number): HttpError {
   const minutes = Math.ceil(waitMs / MINUTE_MS);

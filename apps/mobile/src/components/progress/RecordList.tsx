@@ -1,4 +1,5 @@
 import { groupBy, type SessionRecord } from '@rackside/domain/analytics';
+import { trackingOf } from '@rackside/domain/exercise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,7 +27,7 @@ export function RecordList({ records, exerciseOf }: Props): ReactElement {
             <Column grow gap="xxs">
               <Text variant="bodyStrong">{exercise?.name ?? t('progress.unknownExercise')}</Text>
               {ofExercise.map((record) => {
-                const { title, value } = textOf(record, exercise?.tracking ?? 'weight');
+                const { title, value } = textOf(record, trackingOf(exercise));
                 return (
                   <Row key={title} align="flex-start">
                     <Text grow variant="caption" tone="muted">

@@ -17,7 +17,7 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function BackButton(): ReactElement {
+function BackButton(): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton icon="chevron-back" variant="secondary" label={t('common.back')} onPress={goBack} />

@@ -6,7 +6,7 @@ import { identityOf } from '../tableRules';
 import { editOutbox, readOutbox, topicsUnder, type OutboxItem } from './outbox';
 import { queueOf } from './queue';
 
-export const MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 
 const rowOf = ({ athleteId, table, payload }: OutboxItem): string =>
   `${athleteId}/${table}/${identityOf(table, payload)}`;

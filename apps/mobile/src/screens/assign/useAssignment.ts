@@ -18,7 +18,7 @@ import { newId } from '@/services/ids';
 const choicesSchema = assignRequestSchema
   .omit({ assignmentId: true })
   .extend({ programId: z.string() });
-export type Choices = z.output<typeof choicesSchema>;
+type Choices = z.output<typeof choicesSchema>;
 
 export type Preselection = { programId?: string; athleteId?: string };
 

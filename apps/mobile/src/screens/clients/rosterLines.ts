@@ -5,7 +5,7 @@ import type { ClientSummary } from '@rackside/domain/review';
 /** The link is on the device. The summary is there once the server has answered. */
 export type Client = { link: CoachLink; summary?: ClientSummary };
 
-export type Group = 'needsAttention' | 'onTrack' | 'all';
+type Group = 'needsAttention' | 'onTrack' | 'all';
 
 export type RosterLine =
   | { type: 'heading'; key: string; group: Group; count: number }
