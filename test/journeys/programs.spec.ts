@@ -210,7 +210,7 @@ test.describe('at a desk', () => {
       for (const [setIndex, [load, plates]] of sets.entries()) {
         if (setIndex > 0) await skipRest(phone);
         await expect(field(phone, `Load (${units})`)).toHaveValue(load);
-        await expect(card(phone, 'Plates')).toContainText(`Per side${plates} ${units}`);
+        await expect(card(phone, 'Plates')).toContainText(`bar${plates} ${units}`);
         await completeSet(phone);
       }
     }
