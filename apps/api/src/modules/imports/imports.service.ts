@@ -1,36 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CustomExercise } from '@rackside/domain/exercise';
-import { SERVER_WRITE, type Rows, type TableName } from '@rackside/domain/sync';
 import type { ImportQuery, ImportReport, PastImport } from '@rackside/domain/transfer';
 
 import type { Context } from '../../context';
 import type { Queryable } from '../../db/database';
-import { inSlices } from '../../slices';
 import { lockCaller } from '../access/access.service';
-import { saveRows } from '../sync/rows.repository';
 import { findFirstLogged, findHoldings, findImports, saveImport } from './imports.repository';
 import type { Receipt } from './imports.types';
 import { matchExercises, type Matching } from './matching';
 import { findNews, type News } from './news';
 import { readLogbook } from './reading/logbook';
 import type { Logbook } from './reading/logbook.types';
-
-const ROWS_PER_STATEMENT = 2000;
-
-export async function saveInSlices<T extends TableName>(
-  tx: Queryable,
-  ownerId: string,
-  table: T,
-  rows: Rows[T][],
-): Promise<void> {
-  for await (const slice of inSlices(rows, ROWS_PER_STATEMENT)) {
-    await saveRows(
-      tx,
-      slice.map((row) => ({ table, ownerId, writeId: SERVER_WRITE, row })),
-    );
-  }
-}
+import { saveInSlices } from './saving.repository';
 
 function reportOf(logbook: Logbook, { matches, created }: Matching, news: News): ImportReport {
   const days = [...logbook.workouts.map(({ date }) => date), ...logbook.weighIns.keys()].sort();

@@ -8,7 +8,7 @@ import { HttpError } from '../../errors';
 import { lockCaller } from '../access/access.service';
 import { findStored } from '../sync/rows.repository';
 import { findUnusedExercises, markUndone } from './imports.repository';
-import { saveInSlices } from './imports.service';
+import { saveInSlices } from './saving.repository';
 
 /** Takes back what an import added. A body weight edited since, and an exercise in use, stay. */
 export async function undoImport(context: Context, athleteId: string, id: string): Promise<void> {

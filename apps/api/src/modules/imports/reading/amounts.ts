@@ -8,6 +8,7 @@ import type { Column } from './dialects';
 import type { Row, Sheet } from './sheet';
 import { Unfit } from './unfit';
 
+const PLAIN = /^\d*(\.\d\d?)?$/;
 const NOTHING = /^[-–—]?$/;
 const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 const GROUPED = /^\d{1,3}([.,\s'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -62,6 +63,7 @@ export function createAmountReader(sheet: Sheet, chosenUnit: Unit | undefined): 
   }
 
   function numberIn(text: string, row: Row, column: Column): number {
+    if (PLAIN.test(text)) return Number(text);
     if (NOTHING.test(text)) return 0;
     if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
     const separator = GROUPED.exec(text)?.[1];
