@@ -1,6 +1,5 @@
 import { UNKNOWN_MOVEMENT, type Movement, type OpeningLift } from '@rackside/domain/player';
 import { SET_KINDS, type Lift } from '@rackside/domain/session';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -48,14 +47,13 @@ export function SetSheet({
     exercise.tracking,
   );
   const close = (): void => onClose(getValues());
-  const { mutate } = useMutation({
-    mutationFn: async (lifted: Lift) => onSave(lifted),
-    onSuccess: close,
-  });
+  // The repository has already shown the failure.
+  const stayOpen = (): void => {};
+  const submit = (lifted: Lift): void => void Promise.resolve(onSave(lifted)).then(close, stayOpen);
 
   // A load from the other unit is shown rounded, which must not change it.
   const save = handleSubmit((lifted) =>
-    mutate(
+    submit(
       getValues('load') === untouched.load ? { ...lifted, load: lift.load ?? lifted.load } : lifted,
     ),
   );

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,8 @@ export type SheetProps = {
 export function Sheet({ visible = true, hasEdits, ...props }: SheetProps): ReactElement | null {
   const id = useId();
   const isDesk = useIsDesk();
+  // The screen dims in answer to the tap, without waiting for the panel to be built.
+  const isPanelDue = useDeferredValue(visible, false);
 
   useEffect(() => {
     if (!visible) return;
@@ -48,8 +50,12 @@ export function Sheet({ visible = true, hasEdits, ...props }: SheetProps): React
   if (!visible) return null;
   return (
     <Scrim label={props.title} anchor={isDesk ? 'center' : 'flex-end'} onDismiss={dismiss}>
-      <Panel floating={isDesk} {...props} onClose={dismiss} />
-      <PromptHost sheetId={id} />
+      {isPanelDue && (
+        <>
+          <Panel floating={isDesk} {...props} onClose={dismiss} />
+          <PromptHost sheetId={id} />
+        </>
+      )}
     </Scrim>
   );
 }

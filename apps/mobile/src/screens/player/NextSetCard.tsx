@@ -1,6 +1,6 @@
 import { counterpartOf, openingLift, type Step } from '@rackside/domain/player';
 import type { Performance } from '@rackside/domain/session';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { describePlace, nameOf } from './wording';
 type Props = { player: Player; step: Step; lastTime: Performance | undefined };
 
 /** What comes after the rest, with its plates, since the rest is when the bar gets loaded. */
-export function NextSetCard({
+export const NextSetCard = memo(function NextSetCard({
   player: { steps, gym, exerciseOf },
   step,
   lastTime,
@@ -54,7 +54,7 @@ export function NextSetCard({
       {equipment === 'barbell' && load !== null && <PlateGuide loadKg={load} rack={gym.rack} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },

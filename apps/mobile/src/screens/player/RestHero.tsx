@@ -28,12 +28,12 @@ const RING = {
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
-export function RestHero({ rest }: { rest: RunningRest }): ReactElement {
+export function RestHero({ rest, isOver }: { rest: RunningRest; isOver: boolean }): ReactElement {
   const { t } = useTranslation();
   const setRest = useSetRest();
   const seconds = REST_EXTENSION_SEC;
   return (
-    <Hero gap="lg" style={styles.hero}>
+    <Hero gap="lg" style={[styles.hero, isOver && styles.over]}>
       <Countdown rest={rest} />
       <Row>
         <Button
@@ -95,6 +95,7 @@ function Countdown({ rest }: { rest: Rest }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingTop: spacing.xl },
+  over: { opacity: 0.6, pointerEvents: 'none' },
   dial: { alignSelf: 'center', width: SIZE, height: SIZE },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

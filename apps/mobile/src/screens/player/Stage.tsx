@@ -1,4 +1,13 @@
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import type { Step } from '@rackside/domain/player';
+import type { Performance } from '@rackside/domain/session';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui';
@@ -21,6 +30,8 @@ export function Stage({ player, page, onFinish }: Props): ReactElement {
   const { current } = player;
   const { session } = player.log;
   const rest = useRest();
+  // Changing between lifting and resting is a lot to draw, so the tap is answered first.
+  const shownRest = useDeferredValue(rest);
   const setRest = useSetRest();
   const sheet = useRef<SheetOpener>(null);
   const record = useRecordNews(player);
@@ -30,7 +41,7 @@ export function Stage({ player, page, onFinish }: Props): ReactElement {
 
   useEffect(() => {
     page.current?.scrollTo({ y: 0, animated: false });
-  }, [page, current?.item.id, rest?.startedAt]);
+  }, [page, current?.item.id, shownRest?.startedAt]);
 
   // Skipping all that was left leaves nothing to rest for.
   const isRestIdle = Boolean(rest) && !current;
@@ -42,27 +53,57 @@ export function Stage({ player, page, onFinish }: Props): ReactElement {
     <>
       {record && <Banner tone="accent" icon="trophy" message={record} />}
       {!current && <NoSetsLeft player={player} onFinish={onFinish} />}
-      {current && rest && (
+      {current && shownRest && (
         <>
-          <RestHero rest={rest} />
+          <RestHero rest={rest ?? shownRest} isOver={!rest} />
           <NextSetCard player={player} step={current} lastTime={lastTime} />
         </>
       )}
-      {current && !rest && (
-        <>
-          <ExerciseHero player={player} step={current} isUnderBanner={record !== null} />
-          {!isPending && (
-            <SetCard
-              key={current.item.id}
-              player={player}
-              step={current}
-              lastTime={lastTime}
-              onComplete={(lift) => sheet.current?.open({ ...player.open(current), ...lift })}
-            />
-          )}
-        </>
+      {current && !shownRest && (
+        <Lifting
+          player={player}
+          step={current}
+          lastTime={lastTime}
+          isReady={!isPending}
+          isUnderBanner={record !== null}
+          sheet={sheet}
+        />
       )}
       <CompleteSetSheet ref={sheet} exerciseOf={player.exerciseOf} />
     </>
   );
 }
+
+type LiftingProps = {
+  player: Player;
+  step: Step;
+  lastTime: Performance | undefined;
+  /** Whether `lastTime` has been looked up. */
+  isReady: boolean;
+  isUnderBanner: boolean;
+  sheet: RefObject<SheetOpener | null>;
+};
+
+const Lifting = memo(function Lifting({
+  player,
+  step,
+  lastTime,
+  isReady,
+  isUnderBanner,
+  sheet,
+}: LiftingProps): ReactElement {
+  return (
+    <>
+      <ExerciseHero player={player} step={step} isUnderBanner={isUnderBanner} />
+      {isReady && (
+        <SetCard
+          key={step.item.id}
+          player={player}
+          step={step}
+          lastTime={lastTime}
+          onComplete={(lift) => sheet.current?.open({ ...player.open(step), ...lift })}
+        />
+      )}
+    </>
+  );
+});
