@@ -29,6 +29,7 @@ type Sources = {
   firstLoggedIn: (sessionId: string) => Promise<SetLog[]>;
 };
 
+const POSITION_DIGITS = 5;
 const WORKOUTS_PER_SLICE = 50;
 const instant = (ms: number): string => new Date(ms).toISOString();
 
@@ -79,8 +80,10 @@ function sessionOf(workout: LoggedWorkout, notes: string, { holdings, now }: Sou
 }
 
 function setsOf({ sets, start }: LoggedWorkout, sessionId: string, { matches }: Sources): SetLog[] {
+  // Ids that start alike sit together in PostgreSQL's index, and compress well in a pull.
+  const idStart = randomUUID().slice(0, -POSITION_DIGITS);
   return sets.map(({ exercise, setNo, lift }, position) => ({
-    id: randomUUID(),
+    id: idStart + position.toString(16).padStart(POSITION_DIGITS, '0'),
     sessionId,
     exerciseId: matches.get(exercise)!.id,
     setNo,
