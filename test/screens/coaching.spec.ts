@@ -66,6 +66,7 @@ test('a coach with clients', async ({ page }) => {
   ]);
 
   await signIn(page, gym.coach);
+  await expect(page.getByText('need your attention')).toBeVisible();
   await capture(page, 'home-coach');
   await page.getByRole('tab', { name: 'Clients' }).click();
   await expect(page.getByText('Needs attention')).toBeVisible();

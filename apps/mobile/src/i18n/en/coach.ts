@@ -132,7 +132,7 @@ export const coach = {
     progress: 'Progress',
     since: 'Client since {{day}}',
     adherence: 'Adherence',
-    doneOfDue: '{{done}} of {{due}} done',
+    doneOfDue: '{{done}} of {{due}}',
     noneDue: 'None due',
     assign: 'Assign program',
     trainingMaxes: 'Training maxes',

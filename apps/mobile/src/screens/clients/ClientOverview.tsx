@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Hero, Meter, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRoster } from '@/hooks/useRoster';
 
 import { AttentionReasons } from './AttentionReasons';
@@ -12,6 +13,7 @@ import { AttentionReasons } from './AttentionReasons';
 export function ClientOverview({ athleteId }: { athleteId: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const figureSize = useIsNarrow() ? 'numeral' : 'numeralLarge';
   const summary = useRoster().data?.find(({ id }) => id === athleteId);
 
   const assign = (
@@ -34,7 +36,7 @@ export function ClientOverview({ athleteId }: { athleteId: string }): ReactEleme
           return (
             <Column key={days} grow gap="xs">
               <Text variant="captionStrong">{t('common.days', { count: days })}</Text>
-              <Text variant="numeralLarge">{due > 0 ? format.percent(done / due) : '–'}</Text>
+              <Text variant={figureSize}>{due > 0 ? format.percent(done / due) : '–'}</Text>
               <Meter fraction={due > 0 ? done / due : 0} />
               <Text variant="caption" tone="muted">
                 {due > 0 ? t('coach.client.doneOfDue', { done, due }) : t('coach.client.noneDue')}

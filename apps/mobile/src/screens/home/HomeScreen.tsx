@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TrainingCalendar } from '@/components/calendar';
 import { Button, IconButton, Row, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 
@@ -23,6 +24,7 @@ function partOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const isNarrow = useIsNarrow();
   const outlook = useOutlook();
   const [firstName] = user.displayName.split(' ');
 
@@ -51,7 +53,7 @@ export function HomeScreen(): ReactElement {
             grow
             size="sm"
             variant="secondary"
-            icon="clipboard-outline"
+            icon={isNarrow ? undefined : 'clipboard-outline'}
             label={t('home.myRoutines')}
             onPress={() => router.navigate('/routines')}
           />
@@ -59,7 +61,7 @@ export function HomeScreen(): ReactElement {
             grow
             size="sm"
             variant="secondary"
-            icon="stats-chart-outline"
+            icon={isNarrow ? undefined : 'stats-chart-outline'}
             label={t('home.myProgress')}
             onPress={() => router.navigate('/progress')}
           />

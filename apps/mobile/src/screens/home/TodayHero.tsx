@@ -15,6 +15,9 @@ import { useStartWorkout } from '@/hooks/useStartWorkout';
 import type { Outlook } from './useOutlook';
 import { Welcome } from './Welcome';
 
+const LARGEST_PICTURE = 132;
+const WIDTH_BESIDE_PICTURE = 240;
+
 export function TodayHero({ outlook }: { outlook: Outlook | undefined }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -105,7 +108,7 @@ type HeadlineProps = {
 
 function Headline({ overline, title, detail, exerciseId, children }: HeadlineProps): ReactElement {
   const { byId } = useExercises();
-  const pictureSize = Math.min(140, useWindowDimensions().width * 0.32);
+  const pictureSize = Math.min(LARGEST_PICTURE, useWindowDimensions().width - WIDTH_BESIDE_PICTURE);
   const exercise = exerciseId ? byId(exerciseId) : undefined;
   return (
     <Hero style={styles.hero}>

@@ -10,6 +10,7 @@ import { PlateGuide } from '@/components/loading';
 import { LiftFields, typedLift, useLiftForm, type LiftForm } from '@/components/set';
 import { Button } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import type { LiftSoFar } from './CompleteSetSheet';
 import { HoldTimer, type Hold } from './HoldTimer';
@@ -30,6 +31,9 @@ export function LiftEntry({ lift, movement, rack, onComplete }: Props): ReactEle
     movement.tracking,
   );
   const [hold, setHold] = useState<Hold | null>(null);
+  // On the smallest phones the plates would push the button out of sight.
+  const isNarrow = useIsNarrow();
+  const plates = movement.equipment === 'barbell' && <TypedPlates control={control} rack={rack} />;
 
   function startHold(): void {
     setHold({ since: Date.now(), goalSec: parseDecimal(getValues('durationSec')) || Infinity });
@@ -50,7 +54,7 @@ export function LiftEntry({ lift, movement, rack, onComplete }: Props): ReactEle
   return (
     <>
       <LiftFields control={control} movement={movement} />
-      {movement.equipment === 'barbell' && <TypedPlates control={control} rack={rack} />}
+      {!isNarrow && plates}
       {hold && <HoldTimer {...hold} onStop={stopHold} />}
       {!hold && movement.tracking === 'timed' && (
         <Button variant="strong" icon="play" label={t('player.hold.start')} onPress={startHold} />
@@ -61,6 +65,7 @@ export function LiftEntry({ lift, movement, rack, onComplete }: Props): ReactEle
         label={t('player.completeSet')}
         onPress={complete}
       />
+      {isNarrow && plates}
     </>
   );
 }

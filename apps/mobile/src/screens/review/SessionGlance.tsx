@@ -30,7 +30,7 @@ export const SessionGlance = memo(function SessionGlance({
 
   return (
     <>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Stat
           label={t('player.summary.sets')}
           value={`${sets.length}/${due}`}
