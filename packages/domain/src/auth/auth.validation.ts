@@ -22,11 +22,9 @@ const emailField = z
   .max(MAX_EMAIL_LENGTH, { ...EMAIL_ERROR, abort: true })
   .check(z.email(EMAIL_ERROR));
 
-const passwordText = z
-  .string(PASSWORD_ERROR)
-  .max(MAX_PASSWORD_LENGTH, {
-    error: `A password can have at most ${MAX_PASSWORD_LENGTH} characters`,
-  });
+const passwordText = z.string(PASSWORD_ERROR).max(MAX_PASSWORD_LENGTH, {
+  error: `A password can have at most ${MAX_PASSWORD_LENGTH} characters`,
+});
 
 const passwordField = passwordText.min(1, PASSWORD_ERROR);
 const newPasswordField = passwordText.min(MIN_PASSWORD_LENGTH, {

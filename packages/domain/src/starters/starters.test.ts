@@ -11,7 +11,11 @@ const updatedAt = '2027-03-01T00:00:00.000Z';
 
 const named = (name: string): Starter => STARTERS.find((starter) => starter.name === name)!;
 const assigned = (starter: Starter, unit: Unit = 'kg') =>
-  assignToSelf(starterProgram(starter, unit), { athleteId: newId(), startDate: '2027-03-08' }, newId);
+  assignToSelf(
+    starterProgram(starter, unit),
+    { athleteId: newId(), startDate: '2027-03-08' },
+    newId,
+  );
 
 describe.each(STARTERS)('$name', (starter) => {
   const { routines, workouts } = assigned(starter);

@@ -21,7 +21,10 @@ export function RoutinePickerSheet({ onPick, onCreate, ...sheet }: Props): React
     act();
   };
   return (
-    <Sheet {...sheet} footer={<Button icon="add" label={t('routines.new')} onPress={closeAnd(onCreate)} />}>
+    <Sheet
+      {...sheet}
+      footer={<Button icon="add" label={t('routines.new')} onPress={closeAnd(onCreate)} />}
+    >
       <Loaded query={routines}>
         {(own) =>
           own.length === 0 ? (

@@ -15,7 +15,10 @@ export function describeRoutine({ items }: Pick<RoutineContent, 'items'>): strin
 
 /** "4 weeks · 16 workouts". */
 export function describeProgram(weeks: number, workouts: number): string {
-  return [i18n.t('common.weeks', { count: weeks }), i18n.t('common.workouts', { count: workouts })].join(' · ');
+  return [
+    i18n.t('common.weeks', { count: weeks }),
+    i18n.t('common.workouts', { count: workouts }),
+  ].join(' · ');
 }
 
 /** "Week 2, day 4". */

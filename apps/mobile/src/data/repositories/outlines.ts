@@ -21,7 +21,8 @@ export async function readOutline(
   return { outline: outlineOf(program, routines), routines };
 }
 
-const routinesIn = ({ workouts }: Outline): RoutineDraft[] => workouts.map(({ routine }) => routine);
+const routinesIn = ({ workouts }: Outline): RoutineDraft[] =>
+  workouts.map(({ routine }) => routine);
 const uses = (outline: Outline, { id }: RoutineDraft): boolean =>
   outline.workouts.some(({ routine }) => routine.id === id);
 
@@ -44,6 +45,7 @@ export function outlineChanges({ outline, routines }: StoredOutline, next: Outli
 /** A program and its routines point at each other, so the program is first saved without days. */
 export function newOutlineChanges(outline: Outline): Change[] {
   const empty = { ...outline, workouts: [] };
-  const filling = outline.workouts.length > 0 ? outlineChanges({ outline: empty, routines: [] }, outline) : [];
+  const filling =
+    outline.workouts.length > 0 ? outlineChanges({ outline: empty, routines: [] }, outline) : [];
   return [saveProgram(empty), ...filling];
 }
